@@ -1,0 +1,17 @@
+import './preview.css';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from '../../src/App';
+import { createRuntime } from '../../src/createRuntime';
+import { createPreviewServices } from './createPreviewServices';
+import { followSystemColorScheme } from './followSystemColorScheme';
+
+const runtime = createRuntime(createPreviewServices());
+
+function Root() {
+  return <App runtime={runtime} />;
+}
+
+followSystemColorScheme();
+registerRootComponent(Root);
