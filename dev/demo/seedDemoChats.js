@@ -1,0 +1,3 @@
+async function seedDemoChats() {}
+
+module.exports = { seedDemoChats };

@@ -1,0 +1,3 @@
+async function seedDemoFiles() {}
+
+module.exports = { seedDemoFiles };
