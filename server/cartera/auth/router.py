@@ -1,0 +1,42 @@
+from fastapi import APIRouter
+
+from cartera.auth import service
+from cartera.auth.dependencies import ClientAddress, CurrentMember
+from cartera.auth.passwords import hash_password
+from cartera.auth.schemas import Session, SignInRequest, SignUpRequest
+from cartera.auth.sessions import end_sessions
+from cartera.context import AppContext
+
+router = APIRouter(prefix="/auth", tags=["auth"])
+
+
+@router.post("/signup", status_code=201)
+async def sign_up(
+    body: SignUpRequest, client_address: ClientAddress, context: AppContext
+) -> Session:
+    invited_team_id = None
+    if body.invite_code is not None:
+        invited_team_id = await service.resolve_invite_code(
+            context, invite_code=body.invite_code, client_address=client_address
+        )
+    password_hash = await hash_password(body.password, rounds=context.settings.bcrypt_rounds)
+    async with context.begin() as transaction:
+        member = await service.create_account(
+            transaction, body, password_hash=password_hash, invited_team_id=invited_team_id
+        )
+        return await service.start_session(transaction, context.settings, member)
+
+
+@router.post("/signin")
+async def sign_in(
+    body: SignInRequest, client_address: ClientAddress, context: AppContext
+) -> Session:
+    member = await service.verify_credentials(context, body, client_address=client_address)
+    async with context.begin() as transaction:
+        return await service.start_session(transaction, context.settings, member)
+
+
+@router.post("/signout", status_code=204)
+async def sign_out(caller: CurrentMember, context: AppContext) -> None:
+    async with context.begin() as transaction:
+        await end_sessions(transaction, team_id=caller.team_id, session_id=caller.session_id)
