@@ -21,7 +21,9 @@ for (const platform of PLATFORMS) {
 
   const developmentPaths = sourcePaths.filter((source) => DEVELOPMENT_SOURCE.test(source));
   if (developmentPaths.length > 0) {
-    throw new Error(`The ${platform} bundle holds development code: ${developmentPaths.join(', ')}`);
+    throw new Error(
+      `The ${platform} bundle holds development code: ${developmentPaths.join(', ')}`,
+    );
   }
   console.log(`${platform}: ${sourcePaths.length} modules, none from development directories`);
 }

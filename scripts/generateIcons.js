@@ -1,11 +1,11 @@
 // Renders the PNG files in assets/ from assets/mark.svg.
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
+const { readFileSync } = require('node:fs');
+const path = require('node:path');
 
-import { chromium } from '@playwright/test';
+const { chromium } = require('@playwright/test');
 
-import { findChromium } from '../e2e/support/findChromium';
-import { brand, palettes } from '../src/theme/tokens';
+const { findChromium } = require('../e2e/support/findChromium');
+const { brand, palettes } = require('../src/theme/tokens');
 
 const ASSETS_DIRECTORY = path.resolve(__dirname, '../assets');
 const NO_TILE = 'rect { display: none }';

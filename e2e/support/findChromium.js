@@ -1,9 +1,9 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
+const { existsSync } = require('node:fs');
+const path = require('node:path');
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function findChromium() {
+function findChromium() {
   const candidates = process.env.PATH.split(path.delimiter).flatMap((directory) =>
     EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
   );
@@ -13,3 +13,5 @@ export function findChromium() {
   }
   return executablePath;
 }
+
+module.exports = { findChromium };

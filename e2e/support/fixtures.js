@@ -46,7 +46,7 @@ export const test = baseTest.extend({
 
   /** A copy of the demo team that no other test sees. */
   demoTeam: async ({ apiUrl }, provide) => {
-    await provide(await seedDemoTeam(apiUrl, { emailSuffix: randomUUID().slice(0, 6) }));
+    await provide(await seedDemoTeam(apiUrl, { emailSuffix: `.${randomUUID().slice(0, 6)}` }));
   },
 
   /** `openApp(path, { member })` signs in to the demo team, as its owner by default. */
