@@ -4,11 +4,45 @@ const SERVER_TESTS = '\\.server\\.test\\.js$';
 
 const roots = ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/viewer'];
 
+// Jest starts it once, however many of the selected projects name it.
+const testServer = {
+  globalSetup: '<rootDir>/dev/testing/startTestServer.js',
+  globalTeardown: '<rootDir>/dev/testing/stopTestServer.js',
+};
+
 const nodeProject = {
   roots,
   testEnvironment: 'node',
   transformIgnorePatterns: ['/node_modules/(?!uuid/)'],
 };
+
+function buildPhoneProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [untransformedPackages, ...otherIgnorePatterns] = preset.transformIgnorePatterns;
+
+  return {
+    ...testServer,
+    roots,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.screen.test.js', '**/src/services/**/*.test.js'],
+    testEnvironment: '<rootDir>/dev/testing/PhoneEnvironment.js',
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['<rootDir>/dev/testing/setUpNativeModules.js'],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpTestingLibrary.js'],
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      untransformedPackages.replace('(?!(', '(?!(@shopify/flash-list|lucide-react-native|uuid|'),
+      ...otherIgnorePatterns,
+    ],
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/dev/testing/emptyModule.js',
+      // The compiled copy would load a second instance of the gesture handler.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+  };
+}
 
 module.exports = {
   testTimeout: 60_000,
@@ -19,18 +53,8 @@ module.exports = {
       testRegex: '\\.test\\.js$',
       testPathIgnorePatterns: [SCREEN_TESTS, ADAPTER_TESTS, SERVER_TESTS],
     },
-    {
-      ...nodeProject,
-      displayName: 'server',
-      testRegex: SERVER_TESTS,
-      globalSetup: '<rootDir>/dev/testing/startTestServer.js',
-      globalTeardown: '<rootDir>/dev/testing/stopTestServer.js',
-    },
-    ...['ios', 'android'].map((platform) => ({
-      roots,
-      displayName: platform,
-      preset: `jest-expo/${platform}`,
-      testMatch: ['**/*.screen.test.js', '**/src/services/**/*.test.js'],
-    })),
+    { ...nodeProject, ...testServer, displayName: 'server', testRegex: SERVER_TESTS },
+    buildPhoneProject('ios'),
+    buildPhoneProject('android'),
   ],
 };

@@ -25,7 +25,6 @@ export function createFakeServices({ localeSettings, ...coreOptions } = {}) {
 
   return {
     ...coreServices,
-    crashReports: { captureError: jest.fn() },
     restartApp: jest.fn(async () => {}),
     getLocaleSettings: jest.fn(() => ({ ...DEFAULT_LOCALE_SETTINGS, ...localeSettings })),
     haptics: { signalSelection: jest.fn(), signalImpact: jest.fn(), signalSuccess: jest.fn() },

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Modal, Pressable, ScrollView, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ThemeScope } from '../../theme/ThemeScope';
 import { sizes } from '../../theme/tokens';
 import { useColors, useIsDarkTheme } from '../../theme/useTheme';
 import { formatPickerValue, parsePickerValue } from './pickerValues';
@@ -40,44 +41,46 @@ export function IosDateTimeSheet({
 
   return (
     <Modal transparent animationType="fade" onRequestClose={onCancel}>
-      <View className="flex-1 justify-end bg-scrim" style={{ paddingTop: insets.top }}>
-        <Pressable accessible={false} onPress={onCancel} className="absolute inset-0" />
-        <View
-          accessibilityViewIsModal
-          onAccessibilityEscape={onCancel}
-          className="shrink gap-2 rounded-t-highlight bg-surface pt-6"
-          style={{ paddingBottom: Math.max(insets.bottom, sizes.pageMargin) }}
-        >
-          <Text accessibilityRole="header" className="px-5 font-bold text-[20px] text-text">
-            {title}
-          </Text>
-          <ScrollView
-            alwaysBounceVertical={false}
-            className="grow-0"
-            contentContainerClassName="items-center"
+      <ThemeScope>
+        <View className="flex-1 justify-end bg-scrim" style={{ paddingTop: insets.top }}>
+          <Pressable accessible={false} onPress={onCancel} className="absolute inset-0" />
+          <View
+            accessibilityViewIsModal
+            onAccessibilityEscape={onCancel}
+            className="shrink gap-2 rounded-t-highlight bg-surface pt-6"
+            style={{ paddingBottom: Math.max(insets.bottom, sizes.pageMargin) }}
           >
-            <NativeDateTimePicker
-              testID="native-date-time-picker"
-              mode={mode}
-              display={mode === 'date' ? 'inline' : 'spinner'}
-              value={selectedDate}
-              onValueChange={(event, date) => setSelectedDate(date)}
-              // UIDatePicker has no 24-hour option: it reads the hour cycle from its locale.
-              locale={`${locale}-u-hc-${uses24HourClock ? 'h23' : 'h12'}`}
-              themeVariant={isDarkTheme ? 'dark' : 'light'}
-              accentColor={colors.accentText}
-            />
-          </ScrollView>
-          <View className="flex-row gap-3 px-4">
-            <SheetButton label={cancelLabel} onPress={onCancel} />
-            <SheetButton
-              isPrimary
-              label={confirmLabel}
-              onPress={() => onConfirm(formatPickerValue(selectedDate, mode))}
-            />
+            <Text accessibilityRole="header" className="px-5 font-bold text-[20px] text-text">
+              {title}
+            </Text>
+            <ScrollView
+              alwaysBounceVertical={false}
+              className="grow-0"
+              contentContainerClassName="items-center"
+            >
+              <NativeDateTimePicker
+                testID="native-date-time-picker"
+                mode={mode}
+                display={mode === 'date' ? 'inline' : 'spinner'}
+                value={selectedDate}
+                onValueChange={(event, date) => setSelectedDate(date)}
+                // UIDatePicker has no 24-hour option: it reads the hour cycle from its locale.
+                locale={`${locale}-u-hc-${uses24HourClock ? 'h23' : 'h12'}`}
+                themeVariant={isDarkTheme ? 'dark' : 'light'}
+                accentColor={colors.accentText}
+              />
+            </ScrollView>
+            <View className="flex-row gap-3 px-4">
+              <SheetButton label={cancelLabel} onPress={onCancel} />
+              <SheetButton
+                isPrimary
+                label={confirmLabel}
+                onPress={() => onConfirm(formatPickerValue(selectedDate, mode))}
+              />
+            </View>
           </View>
         </View>
-      </View>
+      </ThemeScope>
     </Modal>
   );
 }

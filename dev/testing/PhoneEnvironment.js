@@ -1,0 +1,21 @@
+const fs = require('node:fs/promises');
+const os = require('node:os');
+const path = require('node:path');
+
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+
+/** React Native's Jest environment, with real HTTP and a directory for the fake file services. */
+module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.fileDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'cartera-test-'));
+    this.global.process.env.TEST_FILE_DIRECTORY = this.fileDirectory;
+    // Otherwise Expo replaces Node's fetch with its own, whose native module is a stub in Jest.
+    this.global.process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+  }
+
+  async teardown() {
+    await fs.rm(this.fileDirectory, { recursive: true, force: true, maxRetries: 3 });
+    await super.teardown();
+  }
+};
