@@ -1,16 +1,8 @@
 const { fontFamilies, palettes } = require('./src/theme/tokens');
+const { buildCssVariables } = require('./src/theme/variables');
 
-function toKebabCase(name) {
-  return name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
-}
-
-function buildVariables(palette) {
-  return Object.fromEntries(
-    Object.entries(palette).map(([name, color]) => [`--${toKebabCase(name)}`, color]),
-  );
-}
-
-const colorNames = Object.keys(palettes.light).map(toKebabCase);
+// ThemeScope gives each variable the value of the current theme.
+const variableNames = Object.keys(buildCssVariables(palettes.light));
 
 module.exports = {
   content: { relative: true, files: ['./app/**/*.js', './src/**/*.js', './dev/preview/**/*.js'] },
@@ -21,16 +13,9 @@ module.exports = {
   theme: {
     colors: {
       transparent: 'transparent',
-      ...Object.fromEntries(colorNames.map((name) => [name, `var(--${name})`])),
+      ...Object.fromEntries(variableNames.map((name) => [name.slice(2), `var(${name})`])),
     },
     fontFamily: fontFamilies,
     extend: { borderRadius: { field: '14px', card: '22px', highlight: '26px' } },
   },
-  plugins: [
-    ({ addBase }) =>
-      addBase({
-        ':root': buildVariables(palettes.light),
-        '.dark:root': buildVariables(palettes.dark),
-      }),
-  ],
 };

@@ -22,6 +22,8 @@ const light = {
   danger: '#B3261E',
   dangerContainer: '#FCE5E1',
   inputOutline: '#84907F',
+  switchTrack: '#3D6510',
+  switchThumb: '#FFFFFF',
   scrim: '#0C161199',
 };
 
@@ -47,6 +49,8 @@ const dark = {
   danger: '#FF9E94',
   dangerContainer: '#431B17',
   inputOutline: '#68796C',
+  switchTrack: '#6FA021',
+  switchThumb: '#FFFFFF',
   scrim: '#000000B3',
 };
 

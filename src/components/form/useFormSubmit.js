@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { getErrorMessageKey } from '../errorMessages';
+import { usePendingAction } from '../usePendingAction';
+
+/**
+ * Validates `form` and awaits `onSubmit(values)`. If that throws, the form keeps its values and
+ * shows why. `apiErrors` maps an API error code to `{ message, field? }`, where `message` is a
+ * translation key; without `field`, the key is returned as `errorKey`.
+ */
+export function useFormSubmit({ form, onSubmit, apiErrors = {} }) {
+  const [errorKey, setErrorKey] = useState(null);
+
+  function showError(error) {
+    const { field, message = getErrorMessageKey(error) } = apiErrors[error.code] ?? {};
+    if (field) {
+      form.setError(field, { message }, { shouldFocus: true });
+      return;
+    }
+    setErrorKey(message);
+    for (const name of Object.keys(error.fields ?? {})) {
+      if (name in form.getValues()) form.setError(name, { message: 'common:errors.invalid' });
+    }
+  }
+
+  async function submitValues(values) {
+    try {
+      await onSubmit(values);
+      Keyboard.dismiss();
+    } catch (error) {
+      showError(error);
+    }
+  }
+
+  const [submit, isSubmitting] = usePendingAction(() => {
+    setErrorKey(null);
+    return form.handleSubmit(submitValues)();
+  });
+
+  return { submit, isSubmitting, errorKey };
+}
