@@ -1,0 +1,3 @@
+export function AddressBookButton() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function createAttachmentManager() {
+  return { async load() {}, start() {}, stop() {} };
+}

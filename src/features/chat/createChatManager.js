@@ -1,0 +1,3 @@
+export function createChatManager() {
+  return { async load() {}, start() {}, stop() {} };
+}

@@ -1,0 +1,31 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { DetailHeader } from '../../components/DetailHeader';
+import { MissingRecordScreen } from '../../components/MissingRecordScreen';
+import { NotesSection } from '../../components/NotesSection';
+import { Screen, ScrollContent } from '../../components/Screen';
+import { SyncNotice } from '../../components/SyncNotice';
+import { useRecord } from '../../sync/hooks';
+import { ClientActions } from './ClientActions';
+import { ClientSummary } from './ClientSummary';
+import { ContactsSection } from './ContactsSection';
+
+export function ClientDetailScreen() {
+  const { t } = useTranslation();
+  const client = useRecord('clients', useLocalSearchParams().id);
+  if (!client) return <MissingRecordScreen />;
+
+  return (
+    <Screen>
+      <DetailHeader type="clients" record={client} deleteLabel={t('clients:detail.delete')} />
+      <SyncNotice />
+      <ScrollContent>
+        <ClientSummary client={client} />
+        <ClientActions client={client} />
+        <NotesSection notes={client.notes} />
+        <ContactsSection clientId={client.id} />
+      </ScrollContent>
+    </Screen>
+  );
+}

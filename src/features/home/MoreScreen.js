@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+
+export function MoreScreen() {
+  const { t } = useTranslation();
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('common:tabs.more')} />
+    </Screen>
+  );
+}

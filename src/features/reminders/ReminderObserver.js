@@ -1,0 +1,3 @@
+export function ReminderObserver() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function createReminderManager() {
+  return { async load() {}, start() {}, stop() {} };
+}

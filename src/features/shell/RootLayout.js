@@ -1,0 +1,24 @@
+import { Stack } from 'expo-router';
+
+import { DialogProvider } from '../../components/DialogProvider';
+import { ToastHost } from '../../components/ToastHost';
+import { useStackOptions } from '../../navigation/useStackOptions';
+import { useSession } from '../../sync/hooks';
+
+export function RootLayout() {
+  const isSignedIn = useSession((session) => session.status === 'signedIn');
+
+  return (
+    <DialogProvider>
+      <Stack screenOptions={{ ...useStackOptions(), animation: 'fade' }}>
+        <Stack.Protected guard={isSignedIn}>
+          <Stack.Screen name="(app)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn}>
+          <Stack.Screen name="(auth)" />
+        </Stack.Protected>
+      </Stack>
+      <ToastHost />
+    </DialogProvider>
+  );
+}
