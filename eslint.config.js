@@ -10,14 +10,16 @@ const TEST_FILES = ['**/*.test.js'];
 const LAYERS = [
   ['app'],
   ['src/features'],
-  ['src/components', 'src/sync'],
+  ['src/components'],
+  ['src/navigation', 'src/settings'],
+  ['src/sync'],
   ['src/api', 'src/services', 'src/lib', 'src/theme', 'src/locales'],
 ];
 
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: layer,
   from: LAYERS.slice(0, index + 1).flat(),
-  message: 'Imports run one way: app, features, components and sync, then the rest.',
+  message: 'Imports run one way. See LAYERS in eslint.config.js.',
 }));
 
 const toolingZone = {
