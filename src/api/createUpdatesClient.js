@@ -39,8 +39,6 @@ export function createUpdatesClient({ url, WebSocket, credentials, onHint }) {
       if (socket !== connection) return;
       openedAt = Date.now();
       connection.send(JSON.stringify({ token }));
-      // Hints sent while the socket was down are lost.
-      onHint({ type: 'sync' });
     };
     connection.onmessage = ({ data }) => {
       const hint = parseHint(data);
