@@ -10,8 +10,7 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
     await super.setup();
     this.fileDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'cartera-test-'));
     this.global.process.env.TEST_FILE_DIRECTORY = this.fileDirectory;
-    // Otherwise Expo replaces Node's fetch with its own, whose native module is a stub in Jest.
-    this.global.process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+    this.global.nodeFetch = fetch;
   }
 
   async teardown() {

@@ -1,5 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// The preset installs Expo's fetch, whose native module is a stub in Jest.
+globalThis.fetch = globalThis.nodeFetch;
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

@@ -10,6 +10,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@sentry/react-native', () => ({}));
 jest.mock('expo-constants', () => ({ expoConfig: { hostUri: 'localhost:8081' } }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
