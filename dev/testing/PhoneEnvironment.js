@@ -6,11 +6,16 @@ const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-nat
 
 /** React Native's Jest environment, with real HTTP and a directory for the fake file services. */
 module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
+  constructor(config, context) {
+    super(config, context);
+    // Not in setup(), which runs after the setup files that read it.
+    this.global.nodeFetch = fetch;
+  }
+
   async setup() {
     await super.setup();
     this.fileDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'cartera-test-'));
     this.global.process.env.TEST_FILE_DIRECTORY = this.fileDirectory;
-    this.global.nodeFetch = fetch;
   }
 
   async teardown() {
