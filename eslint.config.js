@@ -69,6 +69,7 @@ module.exports = defineConfig([
     // Parsing packages for their exports takes most of the run time, and finds nothing of ours.
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
+      'import/named': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-restricted-imports': ['error', { paths: [lucideBarrel] }],
     },

@@ -38,7 +38,7 @@ function printSummary(apiUrl) {
   Browser preview  http://localhost:${EXPO_PORT}
   Phone            Open a development build on this network, and scan the QR code below.
                    Install the build once with "npm run ios" or "npm run android".
-  API              ${apiUrl} (reference: ${apiUrl}/docs)
+  API              ${apiUrl}
   Demo login       ${email} / ${password}
 
   Ctrl-C stops everything.

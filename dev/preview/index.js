@@ -5,7 +5,6 @@ import { registerRootComponent } from 'expo';
 import { App } from '../../src/App';
 import { createRuntime } from '../../src/createRuntime';
 import { createPreviewServices } from './createPreviewServices';
-import { followSystemColorScheme } from './followSystemColorScheme';
 
 const runtime = createRuntime(createPreviewServices());
 
@@ -13,5 +12,4 @@ function Root() {
   return <App runtime={runtime} />;
 }
 
-followSystemColorScheme();
 registerRootComponent(Root);

@@ -1,13 +1,5 @@
 /* Makes the browser look like a phone: no focus rings, no scroll bars, and system bars. */
 
-html {
-  background: var(--background);
-}
-
-html.dark {
-  color-scheme: dark;
-}
-
 * {
   scrollbar-width: none;
 }
@@ -21,6 +13,7 @@ body::after {
   position: fixed;
   z-index: 10000;
   pointer-events: none;
+  mix-blend-mode: difference;
 }
 
 /* The status bar and the home indicator have no height unless safe-area insets are emulated. */
@@ -30,7 +23,7 @@ body::before {
   left: 36px;
   height: env(safe-area-inset-top);
   overflow: hidden;
-  color: var(--text);
+  color: white;
   font: 600 15px / env(safe-area-inset-top) sans-serif;
 }
 
@@ -41,5 +34,5 @@ body::after {
   width: 134px;
   height: min(5px, env(safe-area-inset-bottom));
   border-radius: 3px;
-  background: var(--text);
+  background: white;
 }
