@@ -128,3 +128,11 @@ test('refuses to write a read-only type', async () => {
 
   await expect(mutations.createRecord('members', {})).rejects.toThrow('not writable: members');
 });
+
+test('refuses an item that Android could not read back', async () => {
+  const { mutations } = await createRuntime();
+
+  const update = mutations.updateRecord('tasks', 't1', { notes: 'x'.repeat(3_000_000) });
+
+  await expect(update).rejects.toThrow('the limit is 500000');
+});

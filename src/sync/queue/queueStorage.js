@@ -6,8 +6,18 @@ const ITEM_PREFIX = 'mutation:';
 // multiSet is not atomic on iOS. The items of a batch count only once its marker is removed.
 const INCOMPLETE_BATCH_PREFIX = 'incomplete-batch:';
 
+// Far above any valid record. One value over Android's 2 MB would make the queue unreadable.
+const MAX_ITEM_LENGTH = 500_000;
+
 const getItemKey = ({ id }) => `${ITEM_PREFIX}${id}`;
-const serializeItem = (item) => JSON.stringify({ version: FORMAT_VERSION, item });
+
+function serializeItem(item) {
+  const json = JSON.stringify({ version: FORMAT_VERSION, item });
+  if (json.length > MAX_ITEM_LENGTH) {
+    throw new Error(`Queue item has ${json.length} characters; the limit is ${MAX_ITEM_LENGTH}`);
+  }
+  return json;
+}
 
 function parseItem(json) {
   try {

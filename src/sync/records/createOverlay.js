@@ -1,3 +1,4 @@
+import { listReferencedRecords } from '../queue/dependencies';
 import { CHILD_REFERENCES, PARENT_REFERENCES, RECORD_TYPES } from '../recordTypes';
 import { applyMutation } from './applyMutation';
 import { listDeleteEffects } from './deleteEffects';
@@ -46,11 +47,12 @@ export function createOverlay({ cache, queue, teamId }) {
       const ids = deletes.filter((item) => item.type === type).map((item) => item.recordId);
       return listDeleteEffects(type, new Set(ids), cache.getTable);
     }).map(({ type, record }) => ({ type, id: record.id }));
-    // Any queued record may have become a child since it was cached.
-    return items.concat(queue.getItems()).map(getItemTarget).concat(cachedChildren);
+    // A queued create or move can make a child that the cache does not know as one.
+    const referencingItems = queue.getItems().filter((item) => listReferencedRecords(item).length);
+    return items.concat(referencingItems).map(getItemTarget).concat(cachedChildren);
   }
 
-  let affectedByQueue = { items: null, targets: [] };
+  let affectedByQueue = { items: null, version: null, targets: [] };
 
   function buildTable(type) {
     const items = queue.getItems();
