@@ -47,10 +47,10 @@ export function IosDateTimeSheet({
           <View
             accessibilityViewIsModal
             onAccessibilityEscape={onCancel}
-            className="shrink gap-2 rounded-t-highlight bg-surface pt-6"
+            className="shrink gap-2 rounded-t-[30px] bg-surface pt-6"
             style={{ paddingBottom: Math.max(insets.bottom, sizes.pageMargin) }}
           >
-            <Text accessibilityRole="header" className="px-5 font-bold text-[20px] text-text">
+            <Text accessibilityRole="header" className="px-5 font-bold text-[21px] text-text">
               {title}
             </Text>
             <ScrollView

@@ -1,14 +1,15 @@
-import { format, parse } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 
-const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+// Has no daylight saving transition, so that every time of day exists on it.
+const REFERENCE_DATE = '2026-01-15';
 
 /** Converts 'YYYY-MM-DD' or 'HH:mm' to the local Date that the native pickers take. */
 export function parsePickerValue(value, mode) {
   if (!value) return new Date();
-  // A time is placed on a day with no daylight saving transition, where every time exists.
-  return parse(value, PATTERNS[mode], new Date(2026, 0, 15));
+  return parseISO(mode === 'date' ? value : `${REFERENCE_DATE}T${value}`);
 }
 
 export function formatPickerValue(date, mode) {
-  return format(date, PATTERNS[mode]);
+  return lightFormat(date, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm');
 }
