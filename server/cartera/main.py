@@ -71,8 +71,7 @@ def create_app(
         lifespan=run_lifespan,
         responses=ERROR_RESPONSES,
         generate_unique_id_function=get_operation_id,
-        docs_url=None,
-        redoc_url=None,
+        docs=None,
     )
     app.state.context = context
     app.add_middleware(BodyLimitMiddleware, limits_by_path=body_limits_by_path)

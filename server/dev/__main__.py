@@ -5,19 +5,17 @@ import json
 import os
 import signal
 import socket
-import subprocess
 import sys
 import tempfile
 import threading
-from collections.abc import Iterator
-from contextlib import ExitStack, contextmanager
+from contextlib import ExitStack
 
-import psutil
 import uvicorn
 
 from dev.app import create_dev_app
 from dev.databases import create_temporary_database, prepare_database
 from dev.settings import DevSettings
+from dev.worker import run_worker_process
 
 SHUTDOWN_TIMEOUT_SECONDS = 3
 # Longer than the idle timeout of HTTP clients, so that they never reuse a closing connection.
@@ -60,19 +58,6 @@ def terminate_when_input_closes() -> None:
     while os.read(sys.stdin.fileno(), 1024):
         pass
     os.kill(os.getpid(), signal.SIGTERM)
-
-
-@contextmanager
-def run_worker_process() -> Iterator[None]:
-    worker = psutil.Popen([sys.executable, "-m", "dev.worker"], stdin=subprocess.DEVNULL)
-    try:
-        yield
-    finally:
-        processes = [worker, *worker.children(recursive=True)] if worker.poll() is None else []
-        for process in processes:
-            process.terminate()
-        for process in psutil.wait_procs(processes, timeout=SHUTDOWN_TIMEOUT_SECONDS)[1]:
-            process.kill()
 
 
 def main() -> None:

@@ -1,9 +1,11 @@
 """A token is a JWT that names a session row. Deleting the row revokes the token."""
 
 from dataclasses import dataclass
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, exists, insert, select
 
 from cartera.auth.models import sessions
@@ -33,6 +35,10 @@ class Caller:
     role: Role
 
 
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.from_secret(secret_key.get_secret_value(), JWT_ALGORITHM)
+
+
 async def create_session_token(
     transaction: Transaction, settings: Settings, *, team_id: UUID, member_id: UUID
 ) -> str:
@@ -41,21 +47,27 @@ async def create_session_token(
         insert(sessions).values(team_id=team_id, id=session_id, member_id=member_id)
     )
     claims = {"sub": str(member_id), "tid": str(team_id), "sid": str(session_id)}
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings.secret_key), JWT_ALGORITHM)
 
 
-async def authenticate_token(context: Context, token: str) -> Caller:
+# Decoding takes a tenth of a write's CPU time. The session row is still read on every request.
+@lru_cache(maxsize=4096)
+def decode_token(token: str, secret_key: SecretStr) -> tuple[UUID, UUID, UUID]:
+    """Return the team id, member id and session id of a correctly signed token."""
     try:
         claims = jwt.decode(
             token,
-            context.settings.secret_key.get_secret_value(),
+            load_signing_key(secret_key),
             [JWT_ALGORITHM],
-            options={"require": ["sub", "tid", "sid"]},
+            options={"require": ["tid", "sub", "sid"]},
         )
     except (jwt.InvalidTokenError, UnicodeError):
         raise UnauthorizedError("session_expired", "The bearer token is invalid.") from None
+    return UUID(claims["tid"]), UUID(claims["sub"]), UUID(claims["sid"])
 
-    team_id, member_id, session_id = UUID(claims["tid"]), UUID(claims["sub"]), UUID(claims["sid"])
+
+async def authenticate_token(context: Context, token: str) -> Caller:
+    team_id, member_id, session_id = decode_token(token, context.settings.secret_key)
     async with context.connect() as connection:
         role = await connection.scalar(
             SELECT_SESSION_ROLE, {"team_id": team_id, "session_id": session_id}

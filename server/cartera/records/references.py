@@ -73,7 +73,7 @@ async def resolve_reference(
     result = await transaction.execute(
         reference.select_deletion_flags, {"team_id": team_id, "ids": ids}
     )
-    is_deleted_by_id = {target_id: is_deleted for target_id, is_deleted in result}
+    is_deleted_by_id: dict[UUID, bool] = dict(result.all())
     field = to_camel(reference.column.name)
 
     if len(is_deleted_by_id) < len(ids):

@@ -24,7 +24,7 @@ STORE_IDEMPOTENCY_KEY = (
 
 
 class RecordStatements:
-    """The SQL of a PUT. It is built once, because building a statement costs as much as running it."""
+    """The SQL of a PUT, built once, since building a statement costs as much as running it."""
 
     def __init__(self, table: Table, wire_columns: Sequence[Label[Any]]) -> None:
         is_record = (table.c.team_id == TEAM_ID) & (table.c.id == RECORD_ID)
