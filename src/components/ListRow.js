@@ -16,6 +16,7 @@ export function ListRow({
   subtitle,
   subtitleColor = 'textMuted',
   lineCount = 1,
+  titleLineCount = lineCount,
   leading,
   trailing,
   leadingControl,
@@ -36,7 +37,7 @@ export function ListRow({
       >
         {leading}
         <View className="flex-1">
-          <Text variant="rowTitle" color={titleColor} numberOfLines={lineCount}>
+          <Text variant="rowTitle" color={titleColor} numberOfLines={titleLineCount}>
             {title}
           </Text>
           {Boolean(subtitle) && (

@@ -12,6 +12,11 @@ export function openRecord(type, id, params) {
   router.push({ pathname: getRecordPath(type, id), params });
 }
 
+/** Replaces the form that created a record with that record's screen. */
+export function replaceWithRecord(type, id) {
+  router.replace(getRecordPath(type, id));
+}
+
 /** Opens the form for a new record. `params` prefill it, as in `{ clientId }`. */
 export function openNewRecordForm(type, params) {
   router.push({ pathname: `/${type}/new`, params });

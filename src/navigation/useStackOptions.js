@@ -10,6 +10,8 @@ export function useStackOptions() {
   return {
     headerShown: false,
     contentStyle: { backgroundColor: colors.background },
+    // On iOS 26 a swipe anywhere goes back by default, which would take the rows' swipes.
+    fullScreenGestureEnabled: false,
     animation: isMotionReduced ? 'fade' : 'default',
   };
 }

@@ -7,6 +7,7 @@ import { NotesSection } from '../../components/NotesSection';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { SyncNotice } from '../../components/SyncNotice';
 import { useRecord } from '../../sync/hooks';
+import { ClientProjectsSection } from '../projects/ClientProjectsSection';
 import { ClientActions } from './ClientActions';
 import { ClientSummary } from './ClientSummary';
 import { ContactsSection } from './ContactsSection';
@@ -25,6 +26,7 @@ export function ClientDetailScreen() {
         <ClientActions client={client} />
         <NotesSection notes={client.notes} />
         <ContactsSection clientId={client.id} />
+        <ClientProjectsSection clientId={client.id} />
       </ScrollContent>
     </Screen>
   );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { EmailField, NotesField, PhoneField } from '../../components/form/inputFields';
@@ -7,14 +6,10 @@ import { RecordFormScreen } from '../../components/form/RecordFormScreen';
 import { TextField } from '../../components/form/TextField';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { formatPhone } from '../../lib/phone';
-import { getRecordPath } from '../../navigation/getRecordPath';
+import { replaceWithRecord } from '../../navigation/navigation';
 import { useLocaleSettings } from '../../settings/hooks';
 import { AddressBookButton } from '../addressBook/AddressBookButton';
 import { buildClientSchema } from './clientSchemas';
-
-function openNewClient(id) {
-  router.replace(getRecordPath('clients', id));
-}
 
 function ClientForm({ editor }) {
   const { t } = useTranslation();
@@ -35,7 +30,7 @@ function ClientForm({ editor }) {
       eyebrow={t('common:tabs.clients')}
       title={client ? t('clients:form.editTitle') : t('clients:form.newTitle')}
       submitLabel={t('clients:form.save')}
-      onDone={client ? undefined : openNewClient}
+      onDone={client ? undefined : (id) => replaceWithRecord('clients', id)}
     >
       {!client && <AddressBookButton />}
       <TextField

@@ -1,21 +1,9 @@
+import { cacheByRecord } from '../../lib/cacheByRecord';
 import { getDigits } from '../../lib/phone';
 import { normalizeText, splitQuery } from '../../lib/text';
 
 const OTHER_INITIAL = '#';
 const PHONE_QUERY_PATTERN = /^[\d\s()+.-]*\d[\d\s()+.-]*$/;
-
-// Records are immutable, so a derived value holds for as long as its record is in use.
-function cacheByRecord(computeValue) {
-  const values = new WeakMap();
-  return (record) => {
-    let value = values.get(record);
-    if (value === undefined) {
-      value = computeValue(record);
-      values.set(record, value);
-    }
-    return value;
-  };
-}
 
 /** Names that start with a letter sort first; the rest follow under "#". */
 export const getClientSortKey = cacheByRecord((client) => {
