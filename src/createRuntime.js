@@ -27,7 +27,7 @@ export function createRuntime(services) {
   const core = createCoreRuntime(services);
   const attachments = createAttachmentManager(core);
   const chat = createChatManager({ ...core, attachments });
-  const reminders = createReminderManager(core);
+  const reminders = createReminderManager({ ...core, chat });
   const managers = [attachments, chat, reminders];
   let loadPromise;
   let unsubscribeFromAppState;
