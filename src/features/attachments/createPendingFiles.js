@@ -1,0 +1,89 @@
+import { createStore } from 'zustand/vanilla';
+
+import limits from '../../api/limits.json';
+import { createSerialExecutor } from '../../sync/createSerialExecutor';
+import { FileTooLargeError } from './FileTooLargeError';
+import { getStoredFileName, guessMime } from './fileTypes';
+
+const DIRECTORY = 'uploads/attachments';
+const STORAGE_KEY = 'pendingFiles';
+const FORMAT_VERSION = 1;
+
+/**
+ * The files that exist only on this phone. `store` holds `items`, in the order of their import:
+ * `{ id, name, mime, sizeBytes, durationSec, path, contractId, isDraft }`. A draft belongs to an
+ * open form, so it is not stored, and the next launch deletes its file.
+ */
+export function createPendingFiles({ files, storage, createId }) {
+  const store = createStore(() => ({ items: [] }));
+  const runSerially = createSerialExecutor();
+  const getItem = (id) => store.getState().items.find((item) => item.id === id) ?? null;
+
+  function storeItems(items) {
+    const storedItems = items.filter((item) => !item.isDraft);
+    return storage.setItem(
+      STORAGE_KEY,
+      JSON.stringify({ version: FORMAT_VERSION, items: storedItems }),
+    );
+  }
+
+  /** Publishes the change even if storing it fails, so that no file is lost while the app runs. */
+  function updateItems(change) {
+    store.setState({ items: change(store.getState().items) });
+    return runSerially(() => storeItems(store.getState().items));
+  }
+
+  async function load() {
+    const text = await storage.getItem(STORAGE_KEY);
+    const items = text ? JSON.parse(text).items : [];
+    store.setState({ items });
+    for (const { path } of await files.listFiles(DIRECTORY)) {
+      if (!items.some((item) => item.path === path)) await files.deletePath(path);
+    }
+  }
+
+  async function removeFile(id) {
+    const item = getItem(id);
+    if (!item) return;
+    await updateItems((items) => items.filter((other) => other.id !== id));
+    await files.deletePath(item.path);
+  }
+
+  async function importFile(pickedFile, { isDraft = false } = {}) {
+    const { uri, name, sizeBytes, durationSec = null } = pickedFile;
+    if (sizeBytes > limits.attachmentMaxBytes) throw new FileTooLargeError(sizeBytes);
+
+    const file = { id: createId(), name, mime: guessMime(pickedFile), durationSec };
+    const path = `${DIRECTORY}/${getStoredFileName(file)}`;
+    await files.copyFile(uri, path);
+    try {
+      const copy = await files.getFileInfo(path);
+      if (copy.sizeBytes > limits.attachmentMaxBytes) throw new FileTooLargeError(copy.sizeBytes);
+      const item = { ...file, sizeBytes: copy.sizeBytes, path, contractId: null, isDraft };
+      await updateItems((items) => [...items, item]);
+    } catch (error) {
+      store.setState(({ items }) => ({ items: items.filter(({ id }) => id !== file.id) }));
+      await files.deletePath(path);
+      throw error;
+    }
+    return file.id;
+  }
+
+  return {
+    store,
+    load,
+    getItem,
+    importFile,
+    removeFile,
+    listContractItems: () => store.getState().items.filter((item) => item.contractId),
+
+    assignToContract: (ids, contractId) =>
+      updateItems((items) =>
+        items.map((item) =>
+          ids.includes(item.id) ? { ...item, contractId, isDraft: false } : item,
+        ),
+      ),
+
+    clear: () => store.setState({ items: [] }),
+  };
+}
