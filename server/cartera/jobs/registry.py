@@ -4,7 +4,7 @@ from datetime import timedelta
 from importlib import import_module
 from typing import TypeVar
 
-DOMAINS_WITH_JOBS = ("attachments", "auth", "chat", "mail", "records")
+DOMAINS_WITH_JOBS = ("accounts", "attachments", "auth", "chat", "mail", "records")
 
 JobFunction = TypeVar("JobFunction", bound=Callable[..., Awaitable[None]])
 

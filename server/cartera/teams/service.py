@@ -9,8 +9,8 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from cartera.context import Transaction
-from cartera.errors import ApiError
-from cartera.sync.revisions import take_revisions, update_rows
+from cartera.errors import ApiError, ForbiddenError
+from cartera.sync.revisions import lock_team, take_revisions, update_rows
 from cartera.teams.models import members, teams
 from cartera.teams.schemas import Member, OwnedTeam, Role
 
@@ -40,6 +40,15 @@ async def create_team(
 async def get_team(connection: AsyncConnection, *, team_id: UUID) -> OwnedTeam:
     result = await connection.execute(select(teams).where(teams.c.id == team_id))
     return OwnedTeam.model_validate(result.one()._asdict())
+
+
+async def lock_owned_team(transaction: Transaction, *, team_id: UUID, owner_id: UUID) -> OwnedTeam:
+    """Lock the team, and refuse a caller who lost the ownership while waiting for the lock."""
+    await lock_team(transaction, team_id=team_id)
+    team = await get_team(transaction.connection, team_id=team_id)
+    if team.owner_id != owner_id:
+        raise ForbiddenError("This route requires the role owner.")
+    return team
 
 
 async def get_invited_team_id(connection: AsyncConnection, *, invite_code: str) -> UUID:
