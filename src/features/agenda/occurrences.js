@@ -16,7 +16,7 @@ const localTimesByEvent = new WeakMap();
 
 export const isWeekly = (event) => event.repeatWeekdays?.length > 0;
 
-const formatInstant = (timestamp) => new Date(timestamp).toISOString().replace('.000Z', 'Z');
+export const formatInstant = (timestamp) => new Date(timestamp).toISOString().replace('.000Z', 'Z');
 
 const toUtcDate = (instant) => fromDayNumber(Math.floor(Date.parse(instant) / DAY_MS));
 
