@@ -22,6 +22,7 @@ const DEFAULT_LOCALE_SETTINGS = {
  */
 export function createFakeServices({ localeSettings, ...coreOptions } = {}) {
   const coreServices = createFakeCoreServices(coreOptions);
+  const fileServices = createFakeFileServices(coreServices);
 
   return {
     ...coreServices,
@@ -33,9 +34,9 @@ export function createFakeServices({ localeSettings, ...coreOptions } = {}) {
     shareText: jest.fn(async () => {}),
     DateTimePicker: FakeDateTimePicker,
     ...createFakePushServices(),
-    ...createFakeFileServices(coreServices),
+    ...fileServices,
     ...createFakeViewerServices(),
-    ...createFakeAudioServices(),
+    ...createFakeAudioServices(fileServices),
     ...createFakeContactServices(),
   };
 }

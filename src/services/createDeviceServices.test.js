@@ -13,6 +13,7 @@ jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@sentry/react-native', () => ({}));
 jest.mock('expo-constants', () => ({ expoConfig: { hostUri: 'localhost:8081' } }));
+jest.mock('expo-audio', () => ({}));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({}));
 jest.mock('expo-linking', () => ({ openURL: jest.fn(), openSettings: jest.fn() }));

@@ -1,3 +1,6 @@
+import { openPlayer } from './openPlayer';
+import { recorder } from './recorder';
+
 export function createAudioServices() {
-  return {};
+  return { audio: { openPlayer }, recorder };
 }

@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
+import { getPermissionState } from '../getPermissionState';
 import { PermissionDeniedError } from './PermissionDeniedError';
 
 function describeAsset({ uri, name, fileName, mimeType, width, height }) {
@@ -18,11 +19,6 @@ function describeAsset({ uri, name, fileName, mimeType, width, height }) {
 
 function describeResult({ canceled, assets }) {
   return canceled ? [] : assets.map(describeAsset);
-}
-
-function getPermissionState({ granted, canAskAgain }) {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
 }
 
 /**

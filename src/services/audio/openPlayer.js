@@ -1,0 +1,43 @@
+import { createAudioPlayer } from 'expo-audio';
+
+import { setAudioMode } from './setAudioMode';
+
+const UPDATE_INTERVAL_MS = 100;
+
+function describeStatus(status) {
+  return {
+    isLoaded: status.isLoaded,
+    isPlaying: status.playing,
+    isBuffering: status.isBuffering,
+    positionSec: status.currentTime,
+    durationSec: status.duration,
+    hasFinished: status.didJustFinish,
+    hasFailed: Boolean(status.error),
+  };
+}
+
+/**
+ * Resolves to a paused player of `source` (`{ uri, headers? }`), which calls `onStatus` on each
+ * change. It holds a native decoder until `release()`.
+ */
+export async function openPlayer(source, onStatus) {
+  await setAudioMode({ allowsRecording: false });
+  const player = createAudioPlayer(source, { updateInterval: UPDATE_INTERVAL_MS });
+  const subscription = player.addListener('playbackStatusUpdate', (status) =>
+    onStatus(describeStatus(status)),
+  );
+
+  return {
+    play: () => player.play(),
+    pause: () => player.pause(),
+    // Without tolerances, iOS may seek to any nearby position.
+    seekTo: (positionSec) => player.seekTo(positionSec, 0, 0),
+    setRate: (rate) => player.setPlaybackRate(rate, 'high'),
+    release() {
+      subscription.remove();
+      player.pause();
+      player.remove();
+      player.release();
+    },
+  };
+}
