@@ -12,10 +12,10 @@ const INITIAL_ROW_COUNT = 5;
 const PAGE_ROW_COUNT = 25;
 
 /**
- * A titled card of related records on a detail screen. It shows the first few, and more on
- * request. With no `items`, it shows one row that adds a record, or nothing without `onAdd`.
+ * A titled card of related records on a detail screen. It shows `summary`, the first few,
+ * and more on request. With no `items`, it shows one row that adds a record, or nothing without `onAdd`.
  */
-export function RecordSection({ title, items, renderRow, addLabel, onAdd }) {
+export function RecordSection({ title, summary, items, renderRow, addLabel, onAdd }) {
   const { t } = useTranslation();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const hiddenCount = items.length - rowCount;
@@ -31,6 +31,7 @@ export function RecordSection({ title, items, renderRow, addLabel, onAdd }) {
   return (
     <Section title={title} count={items.length} action={onAdd && !isEmpty ? addAction : undefined}>
       <RowGroup>
+        {!isEmpty && summary}
         {items.slice(0, rowCount).map((item) => (
           <Fragment key={item.id}>{renderRow(item)}</Fragment>
         ))}

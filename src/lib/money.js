@@ -77,6 +77,10 @@ export function subtractAmounts(amount, subtractedAmount) {
   return toAmount(new Decimal(amount).minus(subtractedAmount));
 }
 
+export function compareAmounts(firstAmount, secondAmount) {
+  return new Decimal(firstAmount).comparedTo(secondAmount);
+}
+
 /** Rounds half up to the two decimal places that the app displays. */
 export function roundAmount(amount) {
   return toAmount(new Decimal(amount).toDecimalPlaces(MIN_DECIMALS, Decimal.ROUND_HALF_UP));

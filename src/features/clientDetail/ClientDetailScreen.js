@@ -7,6 +7,7 @@ import { NotesSection } from '../../components/NotesSection';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { SyncNotice } from '../../components/SyncNotice';
 import { useRecord } from '../../sync/hooks';
+import { ClientFinancesSection } from '../finances/ClientFinancesSection';
 import { ClientProjectsSection } from '../projects/ClientProjectsSection';
 import { ClientActions } from './ClientActions';
 import { ClientSummary } from './ClientSummary';
@@ -27,6 +28,7 @@ export function ClientDetailScreen() {
         <NotesSection notes={client.notes} />
         <ContactsSection clientId={client.id} />
         <ClientProjectsSection clientId={client.id} />
+        <ClientFinancesSection clientId={client.id} />
       </ScrollContent>
     </Screen>
   );

@@ -1,0 +1,1 @@
+export { FinancesScreen as default } from '../../src/features/finances/FinancesScreen';

@@ -1,0 +1,1 @@
+export { TransactionFormScreen as default } from '../../../src/features/finances/TransactionFormScreen';
