@@ -23,7 +23,7 @@ class Settings(DatabaseSettings):
     public_url: str = "http://localhost:8000"
     smtp_url: str | None = Field(default=None, repr=False)
     mail_from: str | None = None
-    whatsapp_api_url: str = "https://graph.facebook.com/v23.0"
+    whatsapp_api_url: str = "https://graph.facebook.com/v26.0"
     bcrypt_rounds: int = Field(default=12, ge=4, le=31)
 
     @field_validator("secret_key")

@@ -1,4 +1,4 @@
-from sqlalchemy import Boolean, Column, Date, DateTime, Integer, Numeric, Text, Uuid
+from sqlalchemy import Boolean, Column, Date, DateTime, Index, Integer, Numeric, Text, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from cartera.database import (
@@ -24,6 +24,7 @@ contacts = define_synced_table(
     Column("phone", Text),
     Column("email", Text),
     Column("role", Text),
+    Index(None, "team_id", "phone"),
 )
 
 projects = define_synced_table(

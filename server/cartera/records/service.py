@@ -8,11 +8,12 @@ from uuid import UUID
 from pydantic import ValidationError
 from pydantic.alias_generators import to_camel
 
+from cartera.chat.linking import update_contact_links
 from cartera.context import Transaction
 from cartera.errors import ApiError, NotFoundError, convert_validation_issues
 from cartera.records.deletion import delete_rows
 from cartera.records.merging import merge_changes
-from cartera.records.models import tasks
+from cartera.records.models import contacts, tasks
 from cartera.records.record_types import RecordType
 from cartera.records.references import resolve_references
 from cartera.sync.revisions import take_revisions
@@ -77,6 +78,10 @@ async def put_record(
     else:
         result = await transaction.execute(
             statements.insert, values | {"team_id": team_id, "id": record_id}
+        )
+    if record_type.table is contacts:
+        await update_contact_links(
+            transaction, team_id=team_id, contact_id=record_id, values=values, stored=stored
         )
     return result.one()._asdict()
 

@@ -9,6 +9,8 @@ teams = Table(
     Column("name", Text, nullable=False),
     Column("owner_id", Uuid, nullable=False),
     Column("invite_code", Text, nullable=False, unique=True),
+    Column("whatsapp_status", Text, nullable=False, server_default="disconnected"),
+    Column("whatsapp_phone", Text),
     define_timestamp("created_at"),
     # `revision` versions this row. `last_revision` is the counter for all of the team's rows.
     Column("revision", BigInteger, nullable=False, server_default="1"),

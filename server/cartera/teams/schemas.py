@@ -8,6 +8,7 @@ from cartera.partial import create_partial_model
 from cartera.schemas import ApiModel, Instant, Locale, Name, SyncedModel, TimeZone, limit_text
 
 Role = Literal["owner", "member"]
+WhatsAppStatus = Literal["disconnected", "connected", "revoked"]
 TeamName = Annotated[
     str, limit_text(limits.TEAM_NAME_MAX_LENGTH, min_length=limits.TEAM_NAME_MIN_LENGTH)
 ]
@@ -17,6 +18,8 @@ class Team(ApiModel):
     id: UUID
     name: str
     owner_id: UUID
+    whatsapp_status: WhatsAppStatus
+    whatsapp_phone: str | None
     created_at: Instant
     revision: int
 
