@@ -1,3 +1,6 @@
+import { backgroundSync } from './backgroundSync';
+import { createPushService } from './createPushService';
+
 export function createPushServices() {
-  return {};
+  return { push: createPushService(), backgroundSync };
 }
