@@ -11,8 +11,16 @@ export function createAttachmentManager(core) {
   const cache = createFileCache({ files, storage });
   const pendingFiles = createPendingFiles({ files, storage, createId });
   const downloads = createDownloads({ api, transfers, cache });
-  const uploads = createUploads({ api, records, files, transfers, pendingFiles, cache });
-  const { start, stop, ...contractUploads } = createContractUploads({
+  const uploads = createUploads({
+    api,
+    records,
+    files,
+    transfers,
+    pendingFiles,
+    cache,
+    onUploaded: (id) => handleUploaded(id),
+  });
+  const { start, stop, handleUploaded, ...contractUploads } = createContractUploads({
     core,
     pendingFiles,
     uploads,
@@ -85,6 +93,8 @@ export function createAttachmentManager(core) {
     importFile: pendingFiles.importFile,
     uploadFile: (id) => uploads.uploadFile(id),
     discardFile,
+    discardDraft: async (id) => pendingFiles.getItem(id)?.isDraft && discardFile(id),
+    isPending: (id) => Boolean(pendingFiles.getItem(id)),
     fetchFile,
     retainFile,
     shareFile,

@@ -27,8 +27,8 @@ export function createContractUploads({ core, pendingFiles, uploads, discardFile
     await mutations.updateRecord('contracts', contractId, { attachmentIds });
   }
 
-  const addToContract = (contractId, id) =>
-    updateAttachmentIds(contractId, (ids) => (ids.includes(id) ? ids : [...ids, id]));
+  const appendAttachmentIds = (contractId, addedIds) =>
+    updateAttachmentIds(contractId, (ids) => [...new Set([...ids, ...addedIds])]);
 
   // A contract is also absent during a full download, and while its creation is rejected.
   function isContractDeleted(contractId) {
@@ -49,7 +49,7 @@ export function createContractUploads({ core, pendingFiles, uploads, discardFile
       if (isContractDeleted(contractId)) await discardFile(id);
     } else if (canUpload(id)) {
       // `uploads.store` keeps the failure for the file's row.
-      await uploads.uploadFile(id, () => addToContract(contractId, id)).catch(() => {});
+      await uploads.uploadFile(id).catch(() => {});
     }
   }
 
@@ -68,15 +68,23 @@ export function createContractUploads({ core, pendingFiles, uploads, discardFile
         activePass = null;
         if (needsAnotherPass) processQueue();
       });
-    return activePass;
   }
 
   return {
-    addToContract,
+    /** Queues the pending files among `ids`, and adds the uploaded ones at once. */
+    async addToContract(contractId, ids) {
+      const uploadedIds = ids.filter((id) => !pendingFiles.getItem(id));
+      try {
+        await pendingFiles.assignToContract(ids, contractId);
+      } finally {
+        processQueue();
+      }
+      if (uploadedIds.length > 0) await appendAttachmentIds(contractId, uploadedIds);
+    },
 
-    /** Queues imported files for `contractId`. Resolves once the queue is stored. */
-    async queueForContract(contractId, ids) {
-      await pendingFiles.assignToContract(ids, contractId).finally(() => void processQueue());
+    async handleUploaded(id) {
+      const contractId = pendingFiles.getItem(id)?.contractId;
+      if (contractId) await appendAttachmentIds(contractId, [id]);
     },
 
     /** Takes a file off a contract, whether it is waiting, uploading or uploaded. */

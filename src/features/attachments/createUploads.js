@@ -5,9 +5,10 @@ import { roundProgress } from './roundProgress';
 
 /**
  * Sends pending files to the server. `store` maps an id to `{ status: 'uploading', progress }` or,
- * after a failed attempt, to `{ status: 'failed', error }`.
+ * after a failed attempt, to `{ status: 'failed', error }`. `onUploaded(id)` runs while the
+ * file still counts as pending.
  */
-export function createUploads({ api, records, files, transfers, pendingFiles, cache }) {
+export function createUploads({ api, records, files, transfers, pendingFiles, cache, onUploaded }) {
   const store = createStore(() => ({}));
   const activeUploads = new Map();
 
@@ -39,12 +40,12 @@ export function createUploads({ api, records, files, transfers, pendingFiles, ca
   }
 
   // The item is removed last. After a crash at any step, the next attempt completes the rest.
-  async function runUpload(item, onUploaded, signal) {
+  async function runUpload(item, signal) {
     try {
       const attachment =
         records.getRecord('attachments', item.id) ?? (await transferFile(item, signal));
       if (signal.aborted) throw Object.assign(new Error('Cancelled'), { name: 'AbortError' });
-      await onUploaded?.(attachment);
+      await onUploaded(item.id);
       if (await files.getFileInfo(item.path)) await cache.addFile(attachment, item.path);
       await pendingFiles.removeFile(item.id);
       setUpload(item.id, null);
@@ -58,7 +59,7 @@ export function createUploads({ api, records, files, transfers, pendingFiles, ca
   }
 
   /** Resolves to the Attachment, also for a file that was uploaded before. */
-  async function uploadFile(id, onUploaded) {
+  async function uploadFile(id) {
     if (activeUploads.has(id)) return activeUploads.get(id).completion;
     const item = pendingFiles.getItem(id);
     if (!item) {
@@ -68,7 +69,7 @@ export function createUploads({ api, records, files, transfers, pendingFiles, ca
     }
     const controller = new AbortController();
     setUpload(id, { status: 'uploading', progress: 0 });
-    const completion = runUpload(item, onUploaded, controller.signal);
+    const completion = runUpload(item, controller.signal);
     activeUploads.set(id, { controller, completion });
     return completion;
   }

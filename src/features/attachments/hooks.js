@@ -8,7 +8,7 @@ import { showToast } from '../../components/ToastHost';
 import { useRecord, useSyncState } from '../../sync/hooks';
 import { useRuntime } from '../../sync/RuntimeContext';
 
-function usePendingFile(id) {
+export function usePendingFile(id) {
   const { stores } = useRuntime().attachments;
   return useStore(stores.pendingFiles, ({ items }) => items.find((item) => item.id === id));
 }

@@ -1,7 +1,7 @@
 import { addDays } from '../../lib/dates';
 import { defineGroupIndex, defineSortedIndex } from '../../sync/indexes';
 
-const ENDING_WINDOW_DAYS = 30;
+export const ENDING_WINDOW_DAYS = 30;
 
 export const CONTRACTS_BY_CLIENT = defineGroupIndex({
   type: 'contracts',

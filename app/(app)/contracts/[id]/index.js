@@ -1,0 +1,1 @@
+export { ContractDetailScreen as default } from '../../../../src/features/contracts/ContractDetailScreen';

@@ -1,0 +1,1 @@
+export { ContractFormScreen as default } from '../../../src/features/contracts/ContractFormScreen';
