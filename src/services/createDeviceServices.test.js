@@ -17,6 +17,7 @@ jest.mock('expo-audio', () => ({}));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({}));
 jest.mock('expo-linking', () => ({ openURL: jest.fn(), openSettings: jest.fn() }));
+jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   selectionAsync: jest.fn(),

@@ -4,7 +4,7 @@ import { ApiError, NetworkError } from '../../api/errors';
 import { createSerialExecutor } from '../../sync/createSerialExecutor';
 import { readStoredValue, writeStoredValue } from './storedValue';
 
-const STORAGE_KEY = 'reminders:settings';
+const STORAGE_KEY = 'notificationSettings';
 const INITIAL_STATE = { unsentChanges: {}, hasAskedPermission: false };
 
 /** The member's toggles. A change applies at once, and is stored until the server accepts it. */

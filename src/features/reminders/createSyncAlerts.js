@@ -9,7 +9,15 @@ function describeAssignments(tasks, { records, t }) {
     const title = t('reminders:assignment.summary', { count: tasks.length });
     const titles = tasks.slice(0, MAX_SEPARATE_ASSIGNMENTS).map((task) => task.title);
     const body = `${titles.join(', ')}…`;
-    return [{ id: `assignment:${tasks[0].id}`, channel: 'tasks', title, body, href: '/work' }];
+    return [
+      {
+        id: `assignment:${tasks[0].id}`,
+        channel: 'tasks',
+        title,
+        body,
+        href: '/work?filter=tasks',
+      },
+    ];
   }
   return tasks.map((task) => {
     const project = records.getRecord('projects', task.projectId);

@@ -3,6 +3,7 @@ import { toLocalDate, toTimestamp } from '../../lib/timeZones';
 import { defineGroupIndex } from '../../sync/indexes';
 import { isAttendee } from '../agenda/eventIndexes';
 import { getReminderTime, isWeekly, listOccurrences } from '../agenda/occurrences';
+import { isContractRenewed } from '../contracts/contractIndexes';
 import { listDueTasks } from '../projects/taskIndexes';
 import limits from '../../api/limits.json';
 
@@ -29,11 +30,6 @@ const CONTRACTS_BY_REMINDER_DATE = defineGroupIndex({
   getKey: (contract) => addDays(contract.end, -contract.reminderDays),
 });
 
-const CONTRACTS_BY_PREDECESSOR = defineGroupIndex({
-  type: 'contracts',
-  getKey: (contract) => contract.renewedFromId,
-});
-
 function listDateGroups(records, index, firstDate, lastDate) {
   return records
     .getGroupKeys(index)
@@ -54,7 +50,7 @@ function listTaskReminders(records, { uid, firstDate, lastDate, timeZone }) {
 
 function listContractReminders(records, { firstDate, lastDate, timeZone }) {
   return listDateGroups(records, CONTRACTS_BY_REMINDER_DATE, firstDate, lastDate)
-    .filter((contract) => records.getGroup(CONTRACTS_BY_PREDECESSOR, contract.id).length === 0)
+    .filter((contract) => !isContractRenewed(records, contract.id))
     .map((contract) => {
       const date = CONTRACTS_BY_REMINDER_DATE.getKey(contract);
       return buildMorningReminder('contracts', contract, date, timeZone);

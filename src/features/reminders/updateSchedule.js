@@ -5,7 +5,7 @@ import { describeReminder } from './describeReminder';
 import { listDueReminders, listRemindersBetween } from './dueReminders';
 import { readStoredValue, writeStoredValue } from './storedValue';
 
-const FIRE_TIMES_KEY = 'reminders:fireTimes';
+const FIRE_TIMES_KEY = 'reminderFireTimes';
 // Longer than any time-zone change, which can move a fired reminder back into the future.
 const FIRED_RETENTION_MS = 3 * DAY_MS;
 
