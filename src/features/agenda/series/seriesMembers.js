@@ -1,6 +1,7 @@
 // The members of a series are the drafts of its original event and of the events derived from it:
 // a weekly continuation for each "this and following", and a single event for each "this event".
 import { addDays } from '../../../lib/dates';
+import { toDraft } from '../eventDrafts';
 import { EVENTS_BY_SERIES } from '../eventIndexes';
 import { isWeekly } from '../occurrences';
 import { findFirstDate, hasOccurrence, occursOn } from '../schedules';
@@ -26,6 +27,13 @@ export function findLastWeeklyMember(members) {
   return members
     .filter((member) => isWeekly(member) && hasOccurrence(member))
     .reduce((last, member) => (last?.startDate > member.startDate ? last : member), null);
+}
+
+/** Returns the `repeatUntil` of the whole series, which a split hides from its earlier part. */
+export function getSeriesEnd(records, event) {
+  if (!isWeekly(event)) return null;
+  const members = listSeriesEvents(records, event).map((entry) => toDraft(entry));
+  return (findLastWeeklyMember(members) ?? event).repeatUntil;
 }
 
 export function hasOccurrenceBefore(members, date) {

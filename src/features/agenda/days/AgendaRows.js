@@ -1,0 +1,136 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Avatar } from '../../../components/Avatar';
+import { IconCircle } from '../../../components/IconCircle';
+import { ListRow } from '../../../components/ListRow';
+import { Text } from '../../../components/Text';
+import { openRecord } from '../../../navigation/navigation';
+import { useFormatters } from '../../../settings/hooks';
+import { useRecord } from '../../../sync/hooks';
+import { TaskCheckbox } from '../../projects/TaskCheckbox';
+import { EventStatusIcon } from '../EventStatusIcon';
+import { isWeekly } from '../occurrences';
+import { openOccurrence } from '../openOccurrence';
+import { useEventFormatters } from '../useEventFormatters';
+import { fillsDay } from './agendaDays';
+
+const MAX_TIME_FONT_SCALE = 1.3;
+// ListRow pads a leading control this much less than other leading content.
+const CONTROL_PADDING_DIFFERENCE = 20;
+
+const joinDetails = (details) => details.filter(Boolean).join(' · ');
+
+function useTimeColumnWidth() {
+  const { formatClockTime } = useFormatters();
+  const { fontScale } = useWindowDimensions();
+  const hasDayPeriod = formatClockTime('22:00').length > '22:00'.length;
+  return (hasDayPeriod ? 76 : 54) * Math.min(Math.max(fontScale, 1), MAX_TIME_FONT_SCALE);
+}
+
+function TimeColumn({ occurrence, date }) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const width = useTimeColumnWidth();
+  const { start, end, firstDate, lastDate } = occurrence;
+
+  function getLines() {
+    if (fillsDay(occurrence, date)) return { label: t('common:dates.allDay') };
+    if (date > firstDate) return { time: formatTime(end), caption: t('agenda:day.ends') };
+    if (date < lastDate) return { time: formatTime(start), caption: t('agenda:day.starts') };
+    return { time: formatTime(start), caption: start === end ? null : formatTime(end) };
+  }
+
+  const { label, time, caption } = getLines();
+  const textProps = { isTabular: true, maxFontSizeMultiplier: MAX_TIME_FONT_SCALE };
+  return (
+    <View style={{ width }}>
+      <Text variant={time ? 'body' : 'caption'} weight="bold" {...textProps}>
+        {time ?? label}
+      </Text>
+      {Boolean(caption) && (
+        <Text variant="caption" color="textMuted" numberOfLines={1} {...textProps}>
+          {caption}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+// Occurrences are rebuilt on each change, but their content follows from these values.
+const showSameOccurrence = (left, right) =>
+  left.date === right.date &&
+  left.occurrence.event === right.occurrence.event &&
+  left.occurrence.id === right.occurrence.id &&
+  left.occurrence.firstDate === right.occurrence.firstDate &&
+  left.occurrence.lastDate === right.occurrence.lastDate;
+
+const EventRow = memo(function EventRow({ occurrence, date }) {
+  const { formatDayPosition, formatWeekdays } = useEventFormatters();
+  const { event } = occurrence;
+  const client = useRecord('clients', event.clientId);
+  const repeat = isWeekly(event) && !client && formatWeekdays(event.repeatWeekdays, 'short');
+
+  return (
+    <ListRow
+      leading={<TimeColumn occurrence={occurrence} date={date} />}
+      title={event.title}
+      titleLineCount={2}
+      subtitle={joinDetails([formatDayPosition(occurrence, date), client?.name, repeat])}
+      trailing={<EventStatusIcon event={event} />}
+      onPress={() => openOccurrence(occurrence)}
+    />
+  );
+}, showSameOccurrence);
+
+const DueTaskRow = memo(function DueTaskRow({ task }) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const width = useTimeColumnWidth() + CONTROL_PADDING_DIFFERENCE;
+  const project = useRecord('projects', task.projectId);
+  const assignee = useRecord('members', task.assigneeUid);
+  const dueTime = !task.dueAllDay && formatTime(task.dueDate);
+
+  return (
+    <ListRow
+      leadingControl={
+        <View style={{ width }}>
+          <TaskCheckbox task={task} />
+        </View>
+      }
+      title={task.title}
+      titleLineCount={2}
+      subtitle={joinDetails([t('agenda:day.task'), dueTime, project?.name])}
+      trailing={assignee ? <Avatar name={assignee.name} size={30} /> : undefined}
+      onPress={() => openRecord('tasks', task.id)}
+    />
+  );
+});
+
+const ContractEndRow = memo(function ContractEndRow({ contract }) {
+  const { t } = useTranslation();
+  const width = useTimeColumnWidth();
+  const client = useRecord('clients', contract.clientId);
+
+  return (
+    <ListRow
+      leading={
+        <View style={{ width }}>
+          <IconCircle icon={FileText} tone="warning" size={32} />
+        </View>
+      }
+      title={contract.title}
+      titleLineCount={2}
+      subtitle={joinDetails([t('agenda:day.contractEnds'), client?.name])}
+      onPress={() => openRecord('contracts', contract.id)}
+    />
+  );
+});
+
+/** The `renderRow` of a GroupedList whose sections come from `useDaySections`. */
+export function renderAgendaRow({ occurrence, task, contract }, { date }) {
+  if (occurrence) return <EventRow occurrence={occurrence} date={date} />;
+  return task ? <DueTaskRow task={task} /> : <ContractEndRow contract={contract} />;
+}
