@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +18,7 @@ import { getMonth, getMonthRange } from '../../lib/dates';
 import { openNewRecordForm } from '../../navigation/navigation';
 import { useFormatters, useToday } from '../../settings/hooks';
 import { useRecordGroup, useRecordQuery, useTeam } from '../../sync/hooks';
+import { useShareMonth } from '../exports/useShareMonth';
 import { BalanceCard } from './BalanceCard';
 import { CategoryRow } from './CategoryRow';
 import { MonthSwitch } from './MonthSwitch';
@@ -72,6 +74,7 @@ export function FinancesScreen() {
     ? chosenCurrency
     : (currencies[0] ?? defaultCurrency);
   const sections = useSections(transactions, view, currency);
+  const { shareMonth, isSharing } = useShareMonth();
 
   function openNewEntryForm() {
     const date = month === getMonth(today) ? today : getMonthRange(month).firstDate;
@@ -97,6 +100,14 @@ export function FinancesScreen() {
               { value: 'categories', label: t('finances:views.categories') },
             ]}
           />
+          <View className="flex-1 items-end">
+            <IconButton
+              icon={Share}
+              label={t('finances:shareMonth')}
+              disabled={isSharing}
+              onPress={() => shareMonth(month)}
+            />
+          </View>
         </View>
       )}
     </View>

@@ -28,11 +28,17 @@ import { groupTasksByStatus } from './taskRules';
 import { useProjectSummary } from './useProjectSummary';
 import { useSetStatus } from './useSetStatus';
 
+const KEYBOARD_GAP = 24;
 const STATUS_ICONS = { active: RotateCcw, done: CircleCheckBig, archived: Archive };
 
 function renderRow(item) {
   if (item.rowType === 'quickAdd') return <QuickAddRow projectId={item.projectId} />;
   return <SwipeableTask task={item} row={ProjectTaskRow} />;
+}
+
+/** Keeps the row that adds a task above the keyboard. */
+function renderScrollView(props) {
+  return <KeyboardAwareScrollView bottomOffset={KEYBOARD_GAP} {...props} />;
 }
 
 function ProgressCard({ project }) {
@@ -133,7 +139,7 @@ export function ProjectDetailScreen() {
         }
         sections={sections}
         renderRow={renderRow}
-        renderScrollComponent={KeyboardAwareScrollView}
+        renderScrollComponent={renderScrollView}
       />
     </Screen>
   );

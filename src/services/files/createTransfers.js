@@ -18,10 +18,11 @@ function buildApiError(status, body) {
   return new ApiError({ ...body, status });
 }
 
-function buildProgressListener(onProgress) {
+function buildProgressListener(onProgress, expectedBytes = 0) {
   // totalBytes is -1 when the response has no Content-Length.
   return (transferredBytes, totalBytes) => {
-    if (totalBytes > 0) onProgress?.(Math.min(transferredBytes / totalBytes, 1));
+    const sizeBytes = totalBytes > 0 ? totalBytes : expectedBytes;
+    if (sizeBytes > 0) onProgress?.(Math.min(transferredBytes / sizeBytes, 1));
   };
 }
 
@@ -66,10 +67,13 @@ export function createTransfers({ files, transport, createId }) {
       }
     },
 
-    /** Saves `url` at `path`, which changes only once the whole file has arrived. */
-    async downloadFile({ url, headers = {}, path, onProgress, signal }) {
+    /**
+     * Saves `url` at `path`, which changes only once the whole file has arrived. `expectedBytes`
+     * gives progress to a response with no Content-Length.
+     */
+    async downloadFile({ url, headers = {}, path, expectedBytes, onProgress, signal }) {
       const temporaryPath = `temporary/${createId()}`;
-      const onBytes = buildProgressListener(onProgress);
+      const onBytes = buildProgressListener(onProgress, expectedBytes);
       try {
         const { status } = await runRequest(
           () => transport.download({ url, headers, path: temporaryPath, onBytes, signal }),
