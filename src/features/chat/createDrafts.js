@@ -1,0 +1,14 @@
+import { createPersistedStore } from './createPersistedStore';
+
+/** `store` maps a conversation's id to the text that was typed in it and not sent. */
+export function createDrafts(core) {
+  const { store, load } = createPersistedStore(core, { name: 'chatDrafts', initialState: {} });
+
+  function setDraft(conversationId, text) {
+    const drafts = { ...store.getState(), [conversationId]: text };
+    if (text === '') delete drafts[conversationId];
+    store.setState(drafts, true);
+  }
+
+  return { store, load, setDraft };
+}
