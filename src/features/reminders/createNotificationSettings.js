@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { ApiError, NetworkError } from '../../api/errors';
 import { createSerialExecutor } from '../../sync/createSerialExecutor';
-import { readStoredValue, writeStoredValue } from './storedValue';
+import { readStoredValue, writeStoredValue } from '../../lib/storedValue';
 
 const STORAGE_KEY = 'notificationSettings';
 const INITIAL_STATE = { unsentChanges: {}, hasAskedPermission: false };
