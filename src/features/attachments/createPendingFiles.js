@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import limits from '../../api/limits.json';
 import { createSerialExecutor } from '../../sync/createSerialExecutor';
+import { AccountClosedError } from '../../sync/session/scopedStorage';
 import { FileTooLargeError } from './FileTooLargeError';
 import { getStoredFileName, guessMime } from './fileTypes';
 
@@ -17,6 +18,7 @@ const FORMAT_VERSION = 1;
 export function createPendingFiles({ files, storage, createId }) {
   const store = createStore(() => ({ items: [] }));
   const runSerially = createSerialExecutor();
+  let eraseCount = 0;
   const getItem = (id) => store.getState().items.find((item) => item.id === id) ?? null;
 
   function storeItems(items) {
@@ -55,9 +57,11 @@ export function createPendingFiles({ files, storage, createId }) {
 
     const file = { id: createId(), name, mime: guessMime(pickedFile), durationSec };
     const path = `${DIRECTORY}/${getStoredFileName(file)}`;
+    const eraseCountAtStart = eraseCount;
     await files.copyFile(uri, path);
     try {
       const copy = await files.getFileInfo(path);
+      if (eraseCount !== eraseCountAtStart) throw new AccountClosedError();
       if (copy.sizeBytes > limits.attachmentMaxBytes) throw new FileTooLargeError(copy.sizeBytes);
       const item = { ...file, sizeBytes: copy.sizeBytes, path, contractId: null, isDraft };
       await updateItems((items) => [...items, item]);
@@ -84,6 +88,9 @@ export function createPendingFiles({ files, storage, createId }) {
         ),
       ),
 
-    clear: () => store.setState({ items: [] }),
+    clear() {
+      eraseCount += 1;
+      store.setState({ items: [] });
+    },
   };
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,8 +8,7 @@ import { RecordFormRoute } from '../../components/form/RecordFormRoute';
 import { RecordFormScreen } from '../../components/form/RecordFormScreen';
 import { TextField } from '../../components/form/TextField';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
-import { getRecordPath } from '../../navigation/getRecordPath';
-import { goBack } from '../../navigation/navigation';
+import { replaceWithRecord } from '../../navigation/navigation';
 import { useLocaleSettings, useToday } from '../../settings/hooks';
 import { useRecord } from '../../sync/hooks';
 import { useQueuedFileIds } from '../attachments/hooks';
@@ -58,7 +56,7 @@ function ContractForm({ editor }) {
       title={record ? t('contracts:form.editTitle') : newTitle}
       submitLabel={t('contracts:form.save')}
       onSubmit={saveContract}
-      onDone={(id) => (createsContract ? router.replace(getRecordPath('contracts', id)) : goBack())}
+      onDone={createsContract ? (id) => replaceWithRecord('contracts', id) : undefined}
     >
       <TextField
         name="title"

@@ -25,7 +25,9 @@ export function countWholeMonths({ start, end }) {
 /** Returns the period that follows: as many months if the length is whole months, or else days. */
 export function getNextPeriod(period) {
   const start = addDays(period.end, 1);
-  const monthCount = countWholeMonths(period);
+  // People also write a year as 1 March to 1 March, and expect the same end date next year.
+  const monthCount =
+    countWholeMonths(period) ?? countWholeMonths({ ...period, start: addDays(period.start, 1) });
   const dayCount = countDaysBetween(period.start, period.end);
   return { start, end: monthCount ? getPeriodEnd(start, monthCount) : addDays(start, dayCount) };
 }
