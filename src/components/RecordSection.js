@@ -15,7 +15,7 @@ const PAGE_ROW_COUNT = 25;
  * A titled card of related records on a detail screen. It shows `summary`, the first few,
  * and more on request. With no `items`, it shows one row that adds a record, or nothing without `onAdd`.
  */
-export function RecordSection({ title, summary, items, renderRow, addLabel, onAdd }) {
+export function RecordSection({ title, action, summary, items, renderRow, addLabel, onAdd }) {
   const { t } = useTranslation();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const hiddenCount = items.length - rowCount;
@@ -29,7 +29,7 @@ export function RecordSection({ title, summary, items, renderRow, addLabel, onAd
   };
 
   return (
-    <Section title={title} count={items.length} action={onAdd && !isEmpty ? addAction : undefined}>
+    <Section title={title} count={items.length} action={onAdd && !isEmpty ? addAction : action}>
       <RowGroup>
         {!isEmpty && summary}
         {items.slice(0, rowCount).map((item) => (

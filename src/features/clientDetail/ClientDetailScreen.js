@@ -7,6 +7,8 @@ import { NotesSection } from '../../components/NotesSection';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { SyncNotice } from '../../components/SyncNotice';
 import { useRecord } from '../../sync/hooks';
+import { ClientEventsSection } from '../agenda/ClientEventsSection';
+import { ClientContractsSection } from '../contracts/ClientContractsSection';
 import { ClientFinancesSection } from '../finances/ClientFinancesSection';
 import { ClientProjectsSection } from '../projects/ClientProjectsSection';
 import { ClientActions } from './ClientActions';
@@ -28,6 +30,8 @@ export function ClientDetailScreen() {
         <NotesSection notes={client.notes} />
         <ContactsSection clientId={client.id} />
         <ClientProjectsSection clientId={client.id} />
+        <ClientContractsSection clientId={client.id} />
+        <ClientEventsSection clientId={client.id} />
         <ClientFinancesSection clientId={client.id} />
       </ScrollContent>
     </Screen>
