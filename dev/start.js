@@ -39,6 +39,7 @@ function printSummary(apiUrl) {
   Phone            Open a development build on this network, and scan the QR code below.
                    Install the build once with "npm run ios" or "npm run android".
   API              ${apiUrl}
+  Mail inbox       ${apiUrl}/dev/mail
   Demo login       ${email} / ${password}
 
   Ctrl-C stops everything.

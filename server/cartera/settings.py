@@ -1,6 +1,6 @@
 from pathlib import Path
 
-from pydantic import Field, SecretStr, ValidationError, field_validator
+from pydantic import EmailStr, Field, SecretStr, ValidationError, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 SECRET_KEY_MIN_LENGTH = 32
@@ -21,9 +21,9 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr
     storage_directory: Path = Path("storage")
     public_url: str = "http://localhost:8000"
-    smtp_url: str | None = Field(default=None, repr=False)
-    mail_from: str | None = None
     whatsapp_api_url: str = "https://graph.facebook.com/v26.0"
+    smtp_url: str | None = Field(default=None, pattern=r"^smtps?://[^/?]+", repr=False)
+    mail_from: EmailStr | None = None
     bcrypt_rounds: int = Field(default=12, ge=4, le=31)
 
     @field_validator("secret_key")
@@ -38,6 +38,13 @@ class Settings(DatabaseSettings):
                 f"use at least {SECRET_KEY_MIN_LENGTH} random characters (openssl rand -hex 32)"
             )
         return secret_key
+
+    @field_validator("mail_from")
+    @classmethod
+    def require_sender(cls, mail_from: str | None, info: ValidationInfo) -> str | None:
+        if info.data.get("smtp_url") and mail_from is None:
+            raise ValueError("required when SMTP_URL is set")
+        return mail_from
 
 
 def load_settings() -> Settings:

@@ -14,6 +14,7 @@ import uvicorn
 
 from dev.app import create_dev_app
 from dev.databases import create_temporary_database, prepare_database
+from dev.mail.inbox import run_smtp_server
 from dev.settings import DevSettings
 from dev.worker import run_worker_process
 
@@ -76,6 +77,7 @@ def main() -> None:
         # The worker process reads the same settings from the environment.
         os.environ.setdefault("PUBLIC_URL", api_url)
         os.environ.setdefault("WHATSAPP_API_URL", f"{api_url}/dev/whatsapp")
+        os.environ.setdefault("SMTP_URL", stack.enter_context(run_smtp_server()))
         if arguments.temporary:
             os.environ["DATABASE_URL"] = stack.enter_context(create_temporary_database())
             directory = stack.enter_context(tempfile.TemporaryDirectory(prefix="cartera-"))

@@ -14,4 +14,5 @@ class DevSettings(Settings):
     secret_key: SecretStr = SecretStr("development-key-that-protects-no-real-data")
     storage_directory: Path = Path(__file__).parent.parent / "storage"
     whatsapp_api_url: str = "http://127.0.0.1:8000/dev/whatsapp"
+    mail_from: str | None = "cartera@example.com"
     bcrypt_rounds: int = 4

@@ -4,9 +4,11 @@ import pytest
 
 from dev.app import create_dev_app
 from dev.databases import create_temporary_database
+from dev.mail.inbox import inbox, run_smtp_server
 from dev.settings import DevSettings
 from tests.support.api import ApiClient
 from tests.support.jobs import RecordingJobQueue
+from tests.support.mail import Mailbox
 from tests.support.servers import get_address, reserve_port, serve_app
 
 
@@ -52,6 +54,14 @@ def job_queue(context):
     """The jobs that this test triggers. `await job_queue.run_jobs(context)` runs them."""
     context.job_queue.jobs.clear()
     return context.job_queue
+
+
+@pytest.fixture
+def mailbox(context, job_queue, monkeypatch):
+    """Configures mail. Without this fixture, the app has none."""
+    with run_smtp_server() as smtp_url:
+        monkeypatch.setattr(context.settings, "smtp_url", smtp_url)
+        yield Mailbox(inbox, context, job_queue)
 
 
 @pytest.fixture

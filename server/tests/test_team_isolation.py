@@ -14,6 +14,7 @@ from tests.support.openapi import OPERATIONS
 
 PUBLIC_OPERATIONS = {
     "GET /health",
+    "GET /join/{code}",
     "POST /auth/signup",
     "POST /auth/signin",
     "POST /auth/password-reset",

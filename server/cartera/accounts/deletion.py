@@ -19,8 +19,8 @@ from cartera.teams.service import get_team, lock_owned_team
 logger = logging.getLogger(__name__)
 
 
-async def delete_member(transaction: Transaction, *, team_id: UUID, member_id: UUID) -> bool:
-    """Delete the account and keep the team's records. Return whether the account existed."""
+async def delete_member(transaction: Transaction, *, team_id: UUID, member_id: UUID) -> None:
+    """Delete the account and keep the team's records."""
     await lock_team(transaction, team_id=team_id)
     team = await get_team(transaction.connection, team_id=team_id)
     if team.owner_id == member_id:
@@ -28,12 +28,8 @@ async def delete_member(transaction: Transaction, *, team_id: UUID, member_id: U
             409, "owner_cannot_leave", "The owner must transfer the ownership or delete the team."
         )
     await end_sessions(transaction, team_id=team_id, member_id=member_id)
-    if not await delete_rows(
-        transaction, members, team_id=team_id, where=members.c.id == member_id
-    ):
-        return False
-    await transaction.execute(insert(member_tombstones).values(id=member_id))
-    return True
+    if await delete_rows(transaction, members, team_id=team_id, where=members.c.id == member_id):
+        await transaction.execute(insert(member_tombstones).values(id=member_id))
 
 
 def normalize_team_name(name: str) -> str:

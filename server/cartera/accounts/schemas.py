@@ -1,7 +1,36 @@
 from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
 
 from cartera import limits
-from cartera.schemas import ApiModel, limit_text
+from cartera.auth.schemas import AccountEmail, EnteredPassword, Password
+from cartera.mail.addresses import MailAddress
+from cartera.schemas import ApiModel, Locale, limit_text
+from cartera.teams.schemas import TeamName
+
+
+class ChangeEmailRequest(ApiModel):
+    email: AccountEmail
+    current_password: EnteredPassword
+
+
+class ChangePasswordRequest(ApiModel):
+    password: Password
+    current_password: EnteredPassword
+
+
+class RenameTeamRequest(ApiModel):
+    name: TeamName
+
+
+class TransferOwnershipRequest(ApiModel):
+    uid: UUID
+
+
+class InvitationRequest(ApiModel):
+    email: MailAddress
+    locale: Locale | None = Field(default=None, description="The owner's, if absent.")
 
 
 class DeleteTeamRequest(ApiModel):

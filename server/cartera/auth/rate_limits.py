@@ -7,11 +7,11 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import case, func, update
+from sqlalchemy import case, delete, func, update
 from sqlalchemy.dialects.postgresql import insert
 
 from cartera.auth.models import rate_limit_counters as counters
-from cartera.context import Context
+from cartera.context import Context, Transaction
 from cartera.errors import ApiError
 
 
@@ -54,6 +54,13 @@ async def count_attempt(context: Context, *rate_limits: RateLimit) -> None:
                     f"Too many attempts. Retry after {seconds} seconds.",
                     headers={"Retry-After": str(seconds)},
                 )
+
+
+async def clear_attempts(transaction: Transaction, *rate_limits: RateLimit) -> None:
+    for rate_limit in rate_limits:
+        await transaction.execute(
+            delete(counters).where(counters.c.key_hash == rate_limit.key_hash)
+        )
 
 
 @asynccontextmanager

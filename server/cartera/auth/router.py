@@ -1,9 +1,15 @@
 from fastapi import APIRouter
 
-from cartera.auth import service
+from cartera.auth import password_reset, service
 from cartera.auth.dependencies import ClientAddress, CurrentMember
 from cartera.auth.passwords import hash_password
-from cartera.auth.schemas import Session, SignInRequest, SignUpRequest
+from cartera.auth.schemas import (
+    PasswordResetConfirmation,
+    PasswordResetRequest,
+    Session,
+    SignInRequest,
+    SignUpRequest,
+)
 from cartera.auth.sessions import end_sessions
 from cartera.context import AppContext
 
@@ -40,3 +46,19 @@ async def sign_in(
 async def sign_out(caller: CurrentMember, context: AppContext) -> None:
     async with context.begin() as transaction:
         await end_sessions(transaction, team_id=caller.team_id, session_id=caller.session_id)
+
+
+@router.post("/password-reset", status_code=204)
+async def request_password_reset(
+    body: PasswordResetRequest, client_address: ClientAddress, context: AppContext
+) -> None:
+    """Mails a code. The answer is the same for an unknown email."""
+    await password_reset.send_reset_code(context, email=body.email, client_address=client_address)
+
+
+@router.post("/password-reset/confirm", status_code=204)
+async def confirm_password_reset(
+    body: PasswordResetConfirmation, client_address: ClientAddress, context: AppContext
+) -> None:
+    """Ends all of the member's sessions."""
+    await password_reset.reset_password(context, body, client_address=client_address)

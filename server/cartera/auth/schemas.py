@@ -11,6 +11,7 @@ Password = Annotated[
     str,
     StringConstraints(min_length=limits.PASSWORD_MIN_LENGTH, max_length=limits.PASSWORD_MAX_LENGTH),
 ]
+EnteredPassword = Annotated[str, StringConstraints(max_length=limits.PASSWORD_MAX_LENGTH)]
 InviteCode = Annotated[str, limit_text(limits.INVITE_CODE_MAX_LENGTH)]
 
 
@@ -28,7 +29,16 @@ class SignUpRequest(ApiModel):
 
 class SignInRequest(ApiModel):
     email: Annotated[str, limit_text(limits.EMAIL_MAX_LENGTH), AfterValidator(str.lower)]
-    password: Annotated[str, StringConstraints(max_length=limits.PASSWORD_MAX_LENGTH)]
+    password: EnteredPassword
+
+
+class PasswordResetRequest(ApiModel):
+    email: AccountEmail
+
+
+class PasswordResetConfirmation(PasswordResetRequest):
+    code: Annotated[str, limit_text(2 * limits.RESET_CODE_LENGTH)]
+    password: Password
 
 
 class Session(ApiModel):

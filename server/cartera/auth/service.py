@@ -66,16 +66,20 @@ async def create_account(
     )
 
 
+def list_sign_in_limits(*, email: str, client_address: str) -> list[RateLimit]:
+    return [
+        RateLimit(f"sign-in-email:{email}", MAX_SIGN_IN_FAILURES_PER_EMAIL),
+        RateLimit(f"sign-in:{client_address}:{email}", MAX_SIGN_IN_FAILURES_PER_EMAIL_AND_ADDRESS),
+    ]
+
+
 async def verify_credentials(
     context: Context, request: SignInRequest, *, client_address: str
 ) -> Member:
     async with limit_failures(
         context,
         RateLimit(f"sign-in-address:{client_address}", MAX_SIGN_IN_FAILURES_PER_ADDRESS),
-        RateLimit(f"sign-in-email:{request.email}", MAX_SIGN_IN_FAILURES_PER_EMAIL),
-        RateLimit(
-            f"sign-in:{client_address}:{request.email}", MAX_SIGN_IN_FAILURES_PER_EMAIL_AND_ADDRESS
-        ),
+        *list_sign_in_limits(email=request.email, client_address=client_address),
     ):
         async with context.connect() as connection:
             result = await connection.execute(

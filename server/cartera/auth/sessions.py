@@ -85,6 +85,7 @@ async def end_sessions(
     team_id: UUID,
     member_id: UUID | None = None,
     session_id: UUID | None = None,
+    kept_session_id: UUID | None = None,
 ) -> None:
     """End the team's sessions, or only those that match, and close their WebSockets."""
     statement = delete(sessions).where(sessions.c.team_id == team_id).returning(sessions.c.id)
@@ -92,5 +93,7 @@ async def end_sessions(
         statement = statement.where(sessions.c.member_id == member_id)
     if session_id is not None:
         statement = statement.where(sessions.c.id == session_id)
+    if kept_session_id is not None:
+        statement = statement.where(sessions.c.id != kept_session_id)
     for ended_session_id in await transaction.scalars(statement):
         transaction.publish_hint(team_id, create_session_ended_hint(ended_session_id))

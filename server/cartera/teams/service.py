@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from cartera.context import Transaction
-from cartera.errors import ApiError, ForbiddenError
+from cartera.errors import ApiError, ForbiddenError, NotFoundError
 from cartera.sync.revisions import lock_team, take_revisions, update_rows
 from cartera.teams.models import members, teams
 from cartera.teams.schemas import Member, OwnedTeam, Role
@@ -17,6 +17,13 @@ from cartera.teams.schemas import Member, OwnedTeam, Role
 # No 0, O, 1, I or L, which are confused when a code is read aloud or typed.
 INVITE_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 INVITE_CODE_LENGTH = 8
+
+
+class EmailTakenError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(
+            409, "email_taken", "An account with this email exists.", fields={"email": "taken"}
+        )
 
 
 def generate_invite_code() -> str:
@@ -96,9 +103,7 @@ async def create_member(
     )
     row = result.one_or_none()
     if row is None:
-        raise ApiError(
-            409, "email_taken", "An account with this email exists.", fields={"email": "taken"}
-        )
+        raise EmailTakenError
     return convert_member_row(row)
 
 
@@ -106,7 +111,10 @@ async def get_member(connection: AsyncConnection, *, team_id: UUID, member_id: U
     result = await connection.execute(
         select(members).where(members.c.team_id == team_id, members.c.id == member_id)
     )
-    return convert_member_row(result.one())
+    row = result.one_or_none()
+    if row is None:
+        raise NotFoundError(f"The team has no member {member_id}.")
+    return convert_member_row(row)
 
 
 async def update_member(
