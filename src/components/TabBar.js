@@ -1,6 +1,8 @@
 import { View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { shadows, sizes } from '../theme/tokens';
+import { useColors } from '../theme/useTheme';
 import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -39,9 +41,28 @@ function Tab({ icon, options, isSelected, onPress }) {
   );
 }
 
+/** Fades the rows that scroll under the tab bar into the page. */
+function BottomFade({ height }) {
+  const { background } = useColors();
+
+  return (
+    <View pointerEvents="none" className="absolute inset-x-0 bottom-0">
+      <Svg width="100%" height={height}>
+        <Defs>
+          <LinearGradient id="bottomFade" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={background} stopOpacity={0} />
+            <Stop offset="0.6" stopColor={background} stopOpacity={1} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height={height} fill="url(#bottomFade)" />
+      </Svg>
+    </View>
+  );
+}
+
 /** The floating tab bar. `icons` maps each route name to its Lucide component. */
 export function TabBar({ state, descriptors, navigation, icons }) {
-  const { edge } = useBottomSpace();
+  const { edge, aboveTabBar } = useBottomSpace();
 
   function selectTab(route) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -49,20 +70,23 @@ export function TabBar({ state, descriptors, navigation, icons }) {
   }
 
   return (
-    <View
-      role="tablist"
-      className="absolute inset-x-4 flex-row rounded-full bg-surface-raised p-1.5"
-      style={{ bottom: edge, height: sizes.tabBar, boxShadow: shadows.floating }}
-    >
-      {state.routes.map((route, index) => (
-        <Tab
-          key={route.key}
-          icon={icons[route.name]}
-          options={descriptors[route.key].options}
-          isSelected={index === state.index}
-          onPress={() => selectTab(route)}
-        />
-      ))}
-    </View>
+    <>
+      <BottomFade height={aboveTabBar} />
+      <View
+        role="tablist"
+        className="absolute inset-x-4 flex-row rounded-full bg-surface-raised p-1.5"
+        style={{ bottom: edge, height: sizes.tabBar, boxShadow: shadows.floating }}
+      >
+        {state.routes.map((route, index) => (
+          <Tab
+            key={route.key}
+            icon={icons[route.name]}
+            options={descriptors[route.key].options}
+            isSelected={index === state.index}
+            onPress={() => selectTab(route)}
+          />
+        ))}
+      </View>
+    </>
   );
 }

@@ -13,6 +13,10 @@ export function showToast(message, action) {
   Toast.show({ type: 'info', text1: message, props: { action }, visibilityTime: 5000 });
 }
 
+export function hideToast() {
+  Toast.hide();
+}
+
 function ToastBody({ text1: message, props: { action }, isVisible, hide }) {
   if (!isVisible) return null;
 
@@ -53,7 +57,7 @@ export function ToastHost() {
       className="absolute inset-x-0 top-0"
       style={{ bottom: isOnTab ? aboveAddButton : edge }}
     >
-      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={0} />
+      <Toast config={TOAST_CONFIG} type="info" position="bottom" bottomOffset={0} />
     </View>
   );
 }

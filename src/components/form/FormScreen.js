@@ -1,5 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +9,7 @@ import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
+import { hideToast } from '../ToastHost';
 import { FormBody } from './FormBody';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useFormSubmit } from './useFormSubmit';
@@ -32,6 +34,9 @@ export function FormScreen({
   const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });
   const allowLeaving = useDiscardGuard(isDirty);
+
+  // A toast from the previous screen would cover the submit button.
+  useEffect(hideToast, []);
 
   async function submitAndLeave(values) {
     const result = await onSubmit(values);

@@ -9,6 +9,7 @@ import Swipeable, { SwipeDirection } from 'react-native-gesture-handler/Reanimat
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { TONES } from '../../components/tones';
+import { openRecord } from '../../navigation/navigation';
 import { getAdjacentStatus } from './taskRules';
 import { useSetStatus } from './useSetStatus';
 
@@ -37,6 +38,7 @@ export const SwipeableTask = memo(function SwipeableTask({ task, row: Row, ...ro
   const { t } = useTranslation();
   const setStatus = useSetStatus('tasks');
   const swipeableRef = useRef(null);
+  const hasDraggedRef = useRef(false);
   const nextStatus = getAdjacentStatus(task.status, 1);
   const previousStatus = getAdjacentStatus(task.status, -1);
   const nextLabel = nextStatus && t(`projects:swipe.${nextStatus}`);
@@ -46,6 +48,11 @@ export const SwipeableTask = memo(function SwipeableTask({ task, row: Row, ...ro
     // The list recycles this row for another task, which must not start out shifted.
     swipeableRef.current.reset();
     setStatus(task, direction === SwipeDirection.RIGHT ? nextStatus : previousStatus);
+  }
+
+  // The row moves with the finger, so the end of a drag can also count as a press on it.
+  function openUnlessDragged() {
+    if (!hasDraggedRef.current) openRecord('tasks', task.id);
   }
 
   const renderNextAction = () => (
@@ -66,6 +73,7 @@ export const SwipeableTask = memo(function SwipeableTask({ task, row: Row, ...ro
       overshootRight={false}
       renderLeftActions={nextStatus && renderNextAction}
       renderRightActions={previousStatus && renderPreviousAction}
+      onSwipeableOpenStartDrag={() => (hasDraggedRef.current = true)}
       onSwipeableWillOpen={handleSwipe}
     >
       <View className="bg-surface">
@@ -76,6 +84,8 @@ export const SwipeableTask = memo(function SwipeableTask({ task, row: Row, ...ro
             { name: previousStatus, label: previousLabel },
           ].filter((action) => action.name)}
           onAccessibilityAction={(event) => setStatus(task, event.nativeEvent.actionName)}
+          onPressIn={() => (hasDraggedRef.current = false)}
+          onPress={openUnlessDragged}
           {...rowProps}
         />
       </View>
