@@ -1,0 +1,3 @@
+const { buildPage } = require('./buildPage');
+
+buildPage();

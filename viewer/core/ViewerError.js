@@ -1,0 +1,7 @@
+/** `reason` is 'unreadable', 'tooLarge', 'encrypted' or 'empty'. Other errors mean 'damaged'. */
+export class ViewerError extends Error {
+  constructor(reason, message) {
+    super(message);
+    this.reason = reason;
+  }
+}

@@ -1,0 +1,32 @@
+import { renderAsync } from 'docx-preview';
+
+import { createSurface } from '../core/createSurface';
+import { createElement } from '../core/dom';
+import { createStaticHighlighter } from '../find/createHighlighter';
+import { fitToWidth } from './fitToWidth';
+import { inflateArchive } from './inflateArchive';
+import { sanitizeElement } from './sanitizeElement';
+
+const RENDER_OPTIONS = {
+  inWrapper: false,
+  // The text reflows to the phone's width, in place of a page shrunk to half its size.
+  ignoreWidth: true,
+  ignoreHeight: true,
+  // An altChunk is raw HTML, which the library would load in a frame.
+  renderAltChunks: false,
+};
+
+export async function openDocx(bytes, { fontScale }) {
+  await inflateArchive(bytes, 'documentExpansionBytes');
+  const body = createElement('div', { className: 'docx-body' });
+  const styles = createElement('div');
+  await renderAsync(bytes, body, styles, RENDER_OPTIONS);
+  sanitizeElement(body);
+
+  const surface = createSurface('docx-surface', fontScale);
+  document.head.append(...styles.querySelectorAll('style'));
+  surface.content.append(body);
+  fitToWidth(body);
+  surface.updateLayout();
+  return createStaticHighlighter([...body.querySelectorAll('section.docx')]);
+}
