@@ -36,7 +36,7 @@ function buildPhoneProject(platform) {
       ...otherIgnorePatterns,
     ],
     moduleNameMapper: {
-      '\\.css$': '<rootDir>/dev/testing/emptyModule.js',
+      '\\.(css|html)$': '<rootDir>/dev/testing/emptyModule.js',
       // The compiled copy would load a second instance of the gesture handler.
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',

@@ -2,6 +2,8 @@ const path = require('node:path');
 
 const { withNativeWind } = require('nativewind/metro');
 
+const { buildPage } = require('../viewer/build/buildPage');
+
 const REPOSITORY_ROOT = path.resolve(__dirname, '..');
 const IGNORED_DIRECTORIES = ['server', 'dist', 'dev/dist', 'screenshots', 'test-results'];
 
@@ -12,6 +14,9 @@ function buildDirectoryPattern(directory) {
 
 /** Adds the settings that both Expo project roots need: the repository, and dev/. */
 function extendMetroConfig(config) {
+  // The app imports the viewer's page as an asset, so it must be current before Metro starts.
+  buildPage();
+
   config.watchFolders = [REPOSITORY_ROOT];
   config.resolver.assetExts.push('html');
   config.resolver.blockList = [

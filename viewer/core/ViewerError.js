@@ -1,4 +1,4 @@
-/** `reason` is 'unreadable', 'tooLarge', 'encrypted' or 'empty'. Other errors mean 'damaged'. */
+/** `reason` is 'interrupted', 'tooLarge', 'encrypted' or 'empty'. Other errors mean 'damaged'. */
 export class ViewerError extends Error {
   constructor(reason, message) {
     super(message);

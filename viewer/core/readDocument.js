@@ -8,7 +8,7 @@ function requestBytes(uri) {
     request.open('GET', uri);
     request.responseType = 'arraybuffer';
     request.onload = () => resolve(new Uint8Array(request.response));
-    request.onerror = () => reject(new ViewerError('unreadable', 'The request for uri failed.'));
+    request.onerror = () => reject(new ViewerError('interrupted', 'The request for uri failed.'));
     request.send();
   });
 }

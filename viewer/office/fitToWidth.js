@@ -2,6 +2,7 @@ import { createElement } from '../core/dom';
 
 const MAX_INDENT = 64;
 const MIN_COLUMN_WIDTH = 56;
+const BLANK_PICTURE = 'data:image/svg+xml,<svg xmlns="http://www.w3.org/2000/svg"/>';
 const INDENT_PROPERTIES = ['marginLeft', 'marginRight', 'textIndent'];
 
 function addFallbackFonts(body) {
@@ -23,14 +24,17 @@ function getGenericFamily(fontFamily) {
     : 'sans-serif';
 }
 
-function limitIndents(body) {
+function fitParagraphs(body) {
   // All reads come before the first write, so that styles are computed once.
-  const indents = [...body.querySelectorAll('p')].map((paragraph) => {
+  const measures = [...body.querySelectorAll('p')].map((paragraph) => {
     const style = getComputedStyle(paragraph);
-    return { paragraph, sizes: INDENT_PROPERTIES.map((name) => parseFloat(style[name])) };
+    const sizes = INDENT_PROPERTIES.map((name) => parseFloat(style[name]));
+    return { paragraph, sizes, isJustified: style.textAlign === 'justify' };
   });
 
-  for (const { paragraph, sizes } of indents) {
+  for (const { paragraph, sizes, isJustified } of measures) {
+    // Justifying a short line leaves wide gaps between its words.
+    if (isJustified) paragraph.style.textAlign = 'start';
     const factor = MAX_INDENT / Math.max(...sizes.map(Math.abs));
     if (factor >= 1 && sizes[0] >= 0 && sizes[1] >= 0) continue;
     INDENT_PROPERTIES.forEach((name, index) => {
@@ -54,7 +58,18 @@ function fitTable(table) {
   frame.append(table);
 }
 
+function inlineTextBox(textBox) {
+  const block = createElement('div');
+  block.append(...textBox.childNodes);
+  textBox.closest('svg').after(block);
+  textBox.closest('svg').style.display = 'none';
+}
+
 function fitPicture(image) {
+  // No WebView decodes EMF or WMF pictures.
+  const showBlank = () => Object.assign(image, { src: BLANK_PICTURE, className: 'is-missing' });
+  if (image.complete && image.naturalWidth === 0) showBlank();
+  else image.addEventListener('error', showBlank, { once: true });
   const [width, height] = [image.style.width, image.style.height].map(parseFloat);
   if (!(width > 0 && height > 0)) return;
   const frame = image.parentElement;
@@ -69,7 +84,8 @@ function fitPicture(image) {
 /** Adapts a document that was laid out for paper to the width of a phone. */
 export function fitToWidth(body) {
   addFallbackFonts(body);
-  limitIndents(body);
+  body.querySelectorAll('svg foreignObject').forEach(inlineTextBox);
+  fitParagraphs(body);
   body.querySelectorAll('table').forEach(fitTable);
   body.querySelectorAll('img').forEach(fitPicture);
 }

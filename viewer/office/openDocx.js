@@ -5,6 +5,7 @@ import { createElement } from '../core/dom';
 import { createStaticHighlighter } from '../find/createHighlighter';
 import { fitToWidth } from './fitToWidth';
 import { inflateArchive } from './inflateArchive';
+import { replaceSymbolCharacters } from './replaceSymbolCharacters';
 import { sanitizeElement } from './sanitizeElement';
 
 const RENDER_OPTIONS = {
@@ -22,6 +23,7 @@ export async function openDocx(bytes, { fontScale }) {
   const styles = createElement('div');
   await renderAsync(bytes, body, styles, RENDER_OPTIONS);
   sanitizeElement(body);
+  [body, styles].forEach(replaceSymbolCharacters);
 
   const surface = createSurface('docx-surface', fontScale);
   document.head.append(...styles.querySelectorAll('style'));

@@ -10,6 +10,7 @@ import { requestLink } from '../core/links';
 import { ViewerError } from '../core/ViewerError';
 import { readElementText } from '../find/marks';
 import { inflateArchive } from './inflateArchive';
+import { replaceSymbolCharacters } from './replaceSymbolCharacters';
 import { sanitizeElement } from './sanitizeElement';
 
 export async function openPptx(bytes) {
@@ -35,6 +36,7 @@ export async function openPptx(bytes) {
     slide.element.classList.add('slide');
     slide.element.style.transform = `scale(${element.clientWidth / width})`;
     sanitizeElement(slide.element);
+    replaceSymbolCharacters(slide.element);
     element.append(slide.element);
     await slide.ready;
   }

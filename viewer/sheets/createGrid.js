@@ -41,11 +41,17 @@ export function createGrid({ baseScale, getCellClass, onCellTap }) {
   const getBodyHeight = () => Math.min(sheet.rowCount * getRowHeight(), MAX_SCROLL_HEIGHT);
   const getOffsetY = () => scroller.scrollTop * getScrollRatio();
   const findRow = (y) => clamp(Math.floor(y / getRowHeight()), 0, sheet.rowCount);
-  const findColumn = (x) => Math.max(edges.findLastIndex((edge) => edge * scale <= x), 0);
+  const findColumn = (x) =>
+    Math.max(
+      edges.findLastIndex((edge) => edge * scale <= x),
+      0,
+    );
 
   function getScrollRatio() {
     const excessHeight = sheet.rowCount * getRowHeight() - getBodyHeight();
-    return excessHeight === 0 ? 1 : 1 + excessHeight / (scroller.scrollHeight - scroller.clientHeight);
+    return excessHeight === 0
+      ? 1
+      : 1 + excessHeight / (scroller.scrollHeight - scroller.clientHeight);
   }
 
   function draw({ isForced = false } = {}) {

@@ -42,7 +42,11 @@ function drawRow({ sheet, layout, columnRange, getCellClass }, rowIndex) {
     element.style.textAlign = cell.alignment ?? (cell.isNumber ? 'right' : 'left');
     if (!cell.isNumber) {
       const maxWidth = getLeft(findSpillEnd(sheet, rowIndex, columnIndex)) - left;
-      Object.assign(element.style, { width: '', minWidth: `${width}px`, maxWidth: `${maxWidth}px` });
+      Object.assign(element.style, {
+        width: '',
+        minWidth: `${width}px`,
+        maxWidth: `${maxWidth}px`,
+      });
     }
     row.append(element);
   }

@@ -24,11 +24,12 @@ export function measureColumns(sheet) {
   function measureCell(rowIndex, columnIndex) {
     const cell = sheet.getCell(rowIndex, columnIndex);
     if (!cell) return EMPTY_WIDTH;
-    const isLastColumn = columnIndex === sheet.columnCount - 1;
+    const canSpill = [1, 2].every(
+      (step) =>
+        columnIndex + step < sheet.columnCount && !sheet.getCell(rowIndex, columnIndex + step),
+    );
     // A title spills into the empty cells after it, and need not widen its column.
-    if (!cell.isNumber && !isLastColumn && !sheet.getCell(rowIndex, columnIndex + 1)) {
-      return MIN_WIDTH;
-    }
+    if (!cell.isNumber && canSpill) return MIN_WIDTH;
     context.font = `${cell.isBold ? 700 : 500} ${FONT_SIZE}px Manrope`;
     // Tabular digits are all as wide as the zero.
     const { width } = context.measureText(cell.text.slice(0, 60).replace(/\d/g, '0'));

@@ -50,7 +50,7 @@ async function showSheets(sources, fontScale) {
     [sheet, selection] = [readSheets.get(index), null];
     grid.showSheet(sheet);
     const names = sources.map(({ name }) => name);
-    postToHost({ type: 'sheet', names, index, isEmpty: sheet.rowCount === 0 });
+    postToHost({ type: 'sheet', names, index, rowCount: sheet.rowCount });
   }
 
   const grid = createGrid({ baseScale: fontScale, getCellClass, onCellTap: selectCell });

@@ -29,7 +29,11 @@ export function listElements(xml) {
         removePrefix(key),
         decode(value),
       ]);
-      elements.push({ name, parentName: openNames.at(-1), attributes: Object.fromEntries(entries) });
+      elements.push({
+        name,
+        parentName: openNames.at(-1),
+        attributes: Object.fromEntries(entries),
+      });
       openNames.push(name);
     },
     onClose: () => openNames.pop(),

@@ -44,6 +44,16 @@
   width: auto !important;
 }
 
+.docx-body p {
+  line-height: 1.35 !important;
+}
+
+.docx-body img.is-missing {
+  background: rgb(0 0 0 / 6%);
+}
+
 .docx-body svg {
+  position: static !important;
+  margin: 0 !important;
   max-width: 100%;
 }
