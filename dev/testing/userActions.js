@@ -3,7 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 /** Waits for the button whose accessible name matches `name`, and presses it. */
 export async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  // The handler's promise is not awaited: it may stay pending until a dialog is answered.
+  await act(async () => void fireEvent.press(button));
 }
 
 /** Waits for the field labelled `label`, and replaces its text. */
