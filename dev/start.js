@@ -40,6 +40,7 @@ function printSummary(apiUrl) {
                    Install the build once with "npm run ios" or "npm run android".
   API              ${apiUrl}
   Mail inbox       ${apiUrl}/dev/mail
+  WhatsApp         ${apiUrl}/dev/whatsapp/ (write as a customer)
   Demo login       ${email} / ${password}
 
   Ctrl-C stops everything.

@@ -10,7 +10,7 @@ async function seedDemoTeam(apiUrl, options) {
   const context = { apiUrl, session: sessions[0], records: team.records };
 
   await seedDemoFiles(context);
-  await seedDemoChats(context);
+  await seedDemoChats({ ...context, members: team.members, now: options?.now });
   return { sessions, records: team.records, members: team.members };
 }
 

@@ -76,7 +76,7 @@ def main() -> None:
 
         # The worker process reads the same settings from the environment.
         os.environ.setdefault("PUBLIC_URL", api_url)
-        os.environ.setdefault("WHATSAPP_API_URL", f"{api_url}/dev/whatsapp")
+        os.environ["WHATSAPP_API_URL"] = f"{api_url}/dev/whatsapp"
         os.environ.setdefault("SMTP_URL", stack.enter_context(run_smtp_server()))
         if arguments.temporary:
             os.environ["DATABASE_URL"] = stack.enter_context(create_temporary_database())

@@ -1,4 +1,6 @@
 import sys
+from collections import UserDict
+from typing import Any
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
@@ -12,12 +14,19 @@ from dev.seeding import router as seeding_router
 from dev.whatsapp.router import router as whatsapp_router
 
 
+class DevBodyLimits(UserDict[str, int]):
+    """Lifts the limit of the dev routes, which take whole teams and WhatsApp's uploads."""
+
+    def get(self, key: str, default: Any = None) -> Any:
+        return sys.maxsize if key.startswith("/dev/") else super().get(key, default)
+
+
 def create_dev_app(settings: Settings, *, job_queue: JobQueue | None = None) -> FastAPI:
     """Return the production app, with the routes of the stand-ins and CORS for the preview."""
     app = create_app(
         settings,
         job_queue=job_queue,
-        body_limits_by_path={**BODY_LIMITS_BY_PATH, "/dev/teams": sys.maxsize},
+        body_limits_by_path=DevBodyLimits(BODY_LIMITS_BY_PATH),
     )
     for router in (seeding_router, whatsapp_router, mail_router):
         app.include_router(router, include_in_schema=False)

@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import Row, Text, Uuid, any_, bindparam, select, union_all
+from sqlalchemy import Row, Text, Uuid, any_, bindparam, func, select, union_all
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from cartera.chat.models import CLIENT_PHONE_SUFFIX, PHONE_SUFFIX_LENGTH, conversations
@@ -35,6 +35,16 @@ SELECT_UNLINKED = SELECT_LINKS.where(conversations.c.contact_id.is_(None))
 SELECT_AFFECTED = union_all(
     SELECT_LINKS.where(conversations.c.contact_id == bindparam("contact_id")),
     SELECT_UNLINKED.where(conversations.c.wa_phone == PHONES),
+)
+SELECT_LINKABLE = SELECT_UNLINKED.where(
+    func.right(conversations.c.wa_phone, PHONE_SUFFIX_LENGTH).in_(
+        union_all(
+            select(func.right(contacts.c.phone, PHONE_SUFFIX_LENGTH)).where(
+                contacts.c.team_id == TEAM_ID
+            ),
+            select(CLIENT_PHONE_SUFFIX).where(clients.c.team_id == TEAM_ID),
+        )
+    )
 )
 
 
@@ -110,23 +120,9 @@ async def update_contact_links(
 
 
 async def link_conversations(transaction: Transaction, *, team_id: UUID) -> None:
-    """Link the team's unlinked conversations. Call it after inserting contacts in bulk."""
-    result = await transaction.execute(SELECT_UNLINKED, {"team_id": team_id})
-    ids_by_phone = {
-        variant: conversation.id
-        for conversation in result
-        if conversation.wa_phone
-        for variant in list_phone_variants(conversation.wa_phone)
-    }
-    result = await transaction.execute(
-        SELECT_CONTACTS, {"team_id": team_id, "phones": list(ids_by_phone)}
-    )
-    oldest_contacts = {ids_by_phone[contact.phone]: contact for contact in reversed(result.all())}
-    for conversation_id, contact in oldest_contacts.items():
-        await update_conversation(
-            transaction,
-            team_id=team_id,
-            conversation_id=conversation_id,
-            contact_id=contact.id,
-            display_name=contact.name,
-        )
+    """Link the team's unlinked conversations. Call it after writing clients or contacts in bulk."""
+    for conversation in (await transaction.execute(SELECT_LINKABLE, {"team_id": team_id})).all():
+        if link := await resolve_link(transaction, team_id=team_id, phone=conversation.wa_phone):
+            await update_conversation(
+                transaction, team_id=team_id, conversation_id=conversation.id, **link
+            )

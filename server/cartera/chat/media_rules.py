@@ -9,12 +9,14 @@ import av
 from sqlalchemy import Row, select
 
 from cartera import limits
+from cartera.attachments.file_types import OFFICE_MIME_PREFIX
 from cartera.attachments.models import attachments
+from cartera.attachments.storage import get_attachment_path
+from cartera.chat.audio import open_media
 from cartera.chat.schemas import MessageKind, MessageRequest
 from cartera.context import Context
 from cartera.errors import ApiError, ValidationFailedError
 
-OFFICE_MIME_PREFIX = "application/vnd.openxmlformats-officedocument"
 # Audio of any format is converted to a voice note.
 EXTENSIONS_BY_KIND: dict[MessageKind, dict[str, str]] = {
     "image": {"image/jpeg": ".jpg", "image/png": ".png"},
@@ -25,9 +27,9 @@ EXTENSIONS_BY_KIND: dict[MessageKind, dict[str, str]] = {
         "application/msword": ".doc",
         "application/vnd.ms-excel": ".xls",
         "application/vnd.ms-powerpoint": ".ppt",
-        f"{OFFICE_MIME_PREFIX}.wordprocessingml.document": ".docx",
-        f"{OFFICE_MIME_PREFIX}.spreadsheetml.sheet": ".xlsx",
-        f"{OFFICE_MIME_PREFIX}.presentationml.presentation": ".pptx",
+        f"{OFFICE_MIME_PREFIX}wordprocessingml.document": ".docx",
+        f"{OFFICE_MIME_PREFIX}spreadsheetml.sheet": ".xlsx",
+        f"{OFFICE_MIME_PREFIX}presentationml.presentation": ".pptx",
     },
 }
 MAX_BYTES_BY_KIND = {
@@ -63,7 +65,7 @@ def choose_kind(requested_kind: MessageKind, mime: str) -> MessageKind:
 
 def check_streams(path: Path, kind: MessageKind) -> None:
     try:
-        with av.open(path) as container:
+        with open_media(path) as container:
             video_codecs = [stream.codec_context.name for stream in container.streams.video]
             audio_codecs = [stream.codec_context.name for stream in container.streams.audio]
             duration_seconds = (container.duration or 0) / av.time_base
@@ -107,7 +109,7 @@ async def build_message_values(
     if kind == "audio" and request.text:
         raise ValidationFailedError("text: audio takes no caption", {"text": "invalid"})
     if kind in ("audio", "video"):
-        path = context.settings.storage_directory / str(team_id) / str(attachment.id)
+        path = get_attachment_path(context.settings, team_id=team_id, attachment_id=attachment.id)
         await asyncio.to_thread(check_streams, path, kind)
     return {
         "kind": kind,
