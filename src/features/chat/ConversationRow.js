@@ -70,7 +70,7 @@ function useReadStateOption({ id, unread }) {
 export const ConversationRow = memo(function ConversationRow({ conversation }) {
   const { t } = useTranslation();
   const { showMenu } = useDialogs();
-  const { name } = useCorrespondent(conversation);
+  const { name, avatarName } = useCorrespondent(conversation);
   const timeText = useTimeText(conversation.lastMessageAt);
   const preview = usePreview(conversation);
   const option = useReadStateOption(conversation);
@@ -92,7 +92,7 @@ export const ConversationRow = memo(function ConversationRow({ conversation }) {
       onLongPress={() => showMenu({ title: name, options: [option] })}
       className="flex-row items-center gap-3 px-4 py-3"
     >
-      <Avatar name={conversation.displayName || conversation.contactId ? name : ''} />
+      <Avatar name={avatarName} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
           <Text

@@ -22,13 +22,13 @@ export function useWhatsAppStatus() {
   return useTeam()?.whatsappStatus ?? 'disconnected';
 }
 
-/** Returns who a conversation is with: `{ name, contact, client }`. The records may be null. */
+/** Returns who a conversation is with: `{ name, avatarName, contact, client }`. */
 export function useCorrespondent(conversation) {
   const { t } = useTranslation();
   const contact = useRecord('contacts', conversation.contactId);
   const client = useRecord('clients', contact?.clientId);
-  const name = getConversationName(conversation, contact) || t('chat:unknownSender');
-  return { name, contact, client };
+  const avatarName = getConversationName(conversation, contact);
+  return { name: avatarName || t('chat:unknownSender'), avatarName, contact, client };
 }
 
 function useDebouncedValue(value, delayMs) {

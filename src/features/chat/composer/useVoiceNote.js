@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import limits from '../../../api/limits.json';
-import { useDialogs } from '../../../components/DialogProvider';
 import { showToast } from '../../../components/ToastHost';
 import { useServices } from '../../../services/ServicesContext';
 import { createVoiceRecorder } from '../../audio/createVoiceRecorder';
 import { usePlayback } from '../../audio/usePlayback';
+import { useOfferSettings } from './useOfferSettings';
 
 const MIN_DURATION_SEC = 1;
 
 /** Records a voice note, explains what prevents it, and passes its file to `onSend`. */
 export function useVoiceNote(onSend) {
   const { t } = useTranslation();
-  const { recorder, haptics, linking, appState } = useServices();
-  const { confirm } = useDialogs();
+  const { recorder, haptics, appState } = useServices();
+  const offerSettings = useOfferSettings();
   const playback = usePlayback();
   const [voiceRecorder] = useState(() =>
     createVoiceRecorder({ recorder, maxDurationSec: limits.voiceNoteMaxSeconds }),
@@ -32,21 +32,14 @@ export function useVoiceNote(onSend) {
   );
   useEffect(() => () => void voiceRecorder.discard(), [voiceRecorder]);
 
-  async function offerSettings() {
-    const isConfirmed = await confirm({
-      title: t('chat:recording.permissionTitle'),
-      message: t('chat:recording.permissionMessage'),
-      confirmLabel: t('common:actions.openSettings'),
-    });
-    if (isConfirmed) await linking.openSettings();
-  }
-
   async function start(options) {
     playback.stop();
     // iOS mutes haptics once the microphone is on.
     haptics.signalImpact();
     const outcome = await voiceRecorder.start(options);
-    if (outcome === 'denied') await offerSettings();
+    if (outcome === 'denied') {
+await offerSettings(t('chat:recording.permissionTitle'), t('chat:recording.permissionMessage'));
+}
     if (outcome === 'failed') showToast(t('chat:recording.failed'));
   }
 

@@ -83,7 +83,7 @@ export function ChatsScreen() {
       <SyncNotice />
       {(whatsAppStatus === 'revoked' ||
         (whatsAppStatus === 'disconnected' && hasConversations)) && (
-        <ConnectionNotice status={whatsAppStatus} />
+        <ConnectionNotice />
       )}
       {hasConversations && (
         <>

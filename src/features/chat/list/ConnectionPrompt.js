@@ -9,6 +9,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useCurrentMember } from '../../../sync/hooks';
+import { useWhatsAppStatus } from '../hooks';
 
 const openSetup = () => router.push('/team/whatsapp');
 
@@ -50,20 +51,18 @@ export function ConnectionPrompt() {
   );
 }
 
-/** Says that messages cannot be sent. `status` is 'disconnected' or 'revoked'. */
-export function ConnectionNotice({ status }) {
+/** Returns the `message` that says why nothing can be sent, and the owner's `action`. */
+export function useConnectionProblem() {
   const { t } = useTranslation();
   const isOwner = useIsOwner();
-  const isRevoked = status === 'revoked';
+  const isRevoked = useWhatsAppStatus() === 'revoked';
   const problem = isRevoked ? t('chat:connection.revoked') : t('chat:connection.disconnected');
 
-  return (
-    <Notice
-      tone={isRevoked ? 'danger' : 'warning'}
-      icon={Unplug}
-      message={isOwner ? problem : `${problem} ${t('chat:connection.askOwner')}`}
-      action={isOwner && { label: t('chat:connection.reconnect'), onPress: openSetup }}
-      className="mx-4 mb-2"
-    />
-  );
+  return isOwner
+    ? { message: problem, action: { label: t('chat:connection.reconnect'), onPress: openSetup } }
+    : { message: `${problem} ${t('chat:connection.askOwner')}` };
+}
+
+export function ConnectionNotice() {
+  return <Notice icon={Unplug} className="mx-4 mb-2" {...useConnectionProblem()} />;
 }
