@@ -43,7 +43,8 @@ export function Composer({ conversationId, isDisabled }) {
   }
 
   function renderMainButton() {
-    if (isHandsFree) return <SendButton label={t('chat:recording.send')} onPress={voiceNote.send} />;
+    if (isHandsFree)
+      return <SendButton label={t('chat:recording.send')} onPress={voiceNote.send} />;
     if (!hasContent) return <RecordButton voiceNote={voiceNote} disabled={isDisabled} />;
     return (
       <SendButton

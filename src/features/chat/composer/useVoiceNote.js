@@ -38,8 +38,11 @@ export function useVoiceNote(onSend) {
     haptics.signalImpact();
     const outcome = await voiceRecorder.start(options);
     if (outcome === 'denied') {
-await offerSettings(t('chat:recording.permissionTitle'), t('chat:recording.permissionMessage'));
-}
+      await offerSettings(
+        t('chat:recording.permissionTitle'),
+        t('chat:recording.permissionMessage'),
+      );
+    }
     if (outcome === 'failed') showToast(t('chat:recording.failed'));
   }
 

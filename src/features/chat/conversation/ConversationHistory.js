@@ -81,7 +81,12 @@ export function ConversationHistory({ conversation }) {
   return (
     <>
       <StaleNotice query={query} />
-      <MessageList rows={rows} hasOlder={hasOlder} olderPage={olderPage} onShowMenu={showMessageMenu} />
+      <MessageList
+        rows={rows}
+        hasOlder={hasOlder}
+        olderPage={olderPage}
+        onShowMenu={showMessageMenu}
+      />
       {contractFileId && (
         <AttachToContractSheet
           attachmentId={contractFileId}

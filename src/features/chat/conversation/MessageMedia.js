@@ -55,7 +55,9 @@ export function PhotoContent({ message }) {
         <>
           <Icon icon={ImageOff} color={muted} size={24} />
           <Text variant="caption" color={muted} className="px-2 text-center">
-            {t(status === 'offline' ? 'chat:message.needsConnection' : 'chat:message.downloadFailed')}
+            {t(
+              status === 'offline' ? 'chat:message.needsConnection' : 'chat:message.downloadFailed',
+            )}
           </Text>
         </>
       )}

@@ -64,7 +64,9 @@ export const MessageRow = memo(function MessageRow(props) {
   const hasFailed = message.status === 'failed' || message.mediaState === 'failed';
 
   return (
-    <View className={`px-4 ${getBubbleStyle(message).alignment} ${startsGroup ? 'pt-2.5' : 'pt-1'}`}>
+    <View
+      className={`px-4 ${getBubbleStyle(message).alignment} ${startsGroup ? 'pt-2.5' : 'pt-1'}`}
+    >
       {separatorDate && <DaySeparator date={separatorDate} />}
       <Bubble message={message} onShowMenu={onShowMenu} />
       {hasFailed && <FailureRow message={message} />}

@@ -82,9 +82,7 @@ export function ChatsScreen() {
       </ScreenHeader>
       <SyncNotice />
       {(whatsAppStatus === 'revoked' ||
-        (whatsAppStatus === 'disconnected' && hasConversations)) && (
-        <ConnectionNotice />
-      )}
+        (whatsAppStatus === 'disconnected' && hasConversations)) && <ConnectionNotice />}
       {hasConversations && (
         <>
           <SearchField
