@@ -15,6 +15,8 @@ const OPENERS = {
 };
 
 async function openDocument({ uri, format, locale, fontScale }) {
+  // Android's WebView can report the end of one load twice.
+  listenToHost('open', null);
   const [bytes, openFormat] = await Promise.all([readDocument(uri), OPENERS[format]()]);
   const findSource = await openFormat(bytes, { locale, fontScale });
   const finder = createFinder(findSource, (result) => postToHost({ type: 'matches', ...result }));

@@ -1,8 +1,10 @@
 import { startServer } from '../../dev/server/startServer';
+import { buildPage } from '../../viewer/build/buildPage';
 import { exportPreview, servePreview } from './preview';
 
 /** Starts the preview and the API, and passes their addresses to the workers. */
 export default async function setUpServers() {
+  buildPage();
   // The viewer's tests load its page directly, and need neither.
   if (process.argv.includes('--project=viewer')) return undefined;
 

@@ -43,6 +43,7 @@ export async function readWorkbook(bytes, locale) {
   const workbookPath = findPath(readRelationships(readPart, ''), 'officeDocument');
   const relationships = readRelationships(readPart, workbookPath);
   const elements = listElements(readPart(workbookPath));
+  if (elements[0].name !== 'workbook') throw new Error(`${workbookPath} is not a workbook.`);
 
   const uses1904Dates = elements.some(({ attributes }) => isTrue(attributes.date1904));
   const stringsXml = readPart(findPath(relationships, 'sharedStrings'));

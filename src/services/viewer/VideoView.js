@@ -1,6 +1,5 @@
-import { useEventListener } from 'expo';
 import { VideoView as NativeVideoView, useVideoPlayer } from 'expo-video';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 // The app is portrait only, and a video in full screen may rotate.
 const FULLSCREEN_OPTIONS = { enable: true, orientation: 'default' };
@@ -9,9 +8,14 @@ const FULLSCREEN_OPTIONS = { enable: true, orientation: 'default' };
 export function VideoView({ source, label, isActive, onError }) {
   const player = useVideoPlayer(source, (newPlayer) => newPlayer.play());
 
-  useEventListener(player, 'statusChange', ({ status }) => {
-    if (status === 'error') onError();
-  });
+  const handleStatus = useEffectEvent(({ status }) => status === 'error' && onError());
+
+  useEffect(() => {
+    const subscription = player.addListener('statusChange', (event) => handleStatus(event));
+    // A local file can fail before the listener is added.
+    handleStatus(player);
+    return () => subscription.remove();
+  }, [player]);
 
   useEffect(() => {
     if (!isActive) player.pause();
