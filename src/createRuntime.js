@@ -2,7 +2,9 @@ import { QueryClient } from '@tanstack/react-query';
 
 import { createAttachmentManager } from './features/attachments/createAttachmentManager';
 import { createChatManager } from './features/chat/createChatManager';
+import { createLocaleReporter } from './features/profile/createLocaleReporter';
 import { createReminderManager } from './features/reminders/createReminderManager';
+import { createTeamManager } from './features/team/createTeamManager';
 import { createClock } from './settings/createClock';
 import { createLocale } from './settings/createLocale';
 import { createPreferences } from './settings/createPreferences';
@@ -28,7 +30,8 @@ export function createRuntime(services) {
   const attachments = createAttachmentManager(core);
   const chat = createChatManager({ ...core, attachments });
   const reminders = createReminderManager({ ...core, chat });
-  const managers = [attachments, chat, reminders];
+  const team = createTeamManager(core);
+  const managers = [attachments, chat, reminders, team, createLocaleReporter(core)];
   let loadPromise;
   let unsubscribeFromAppState;
 
@@ -68,5 +71,5 @@ export function createRuntime(services) {
     return core.stop();
   }
 
-  return { ...core, attachments, chat, reminders, load, start, stop };
+  return { ...core, attachments, chat, reminders, team, load, start, stop };
 }

@@ -26,6 +26,7 @@ export function createFakeServices({ localeSettings, ...coreOptions } = {}) {
 
   return {
     ...coreServices,
+    appVersion: '1.0.0',
     restartApp: jest.fn(async () => {}),
     getLocaleSettings: jest.fn(() => ({ ...DEFAULT_LOCALE_SETTINGS, ...localeSettings })),
     haptics: { signalSelection: jest.fn(), signalImpact: jest.fn(), signalSuccess: jest.fn() },

@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
+import { version } from '../../package.json';
 import { createPreviewAudioServices } from './createPreviewAudioServices';
 import { createPreviewContactServices } from './createPreviewContactServices';
 import { createPreviewFileServices } from './createPreviewFileServices';
@@ -50,6 +51,7 @@ export function createPreviewServices() {
   return {
     // Browser tests set `previewApiUrl` before the bundle loads, so one export serves any port.
     apiUrl: window.previewApiUrl ?? `http://${window.location.hostname}:${DEV_API_PORT}`,
+    appVersion: version,
     fetch: window.fetch.bind(window),
     WebSocket: window.WebSocket,
     storage: createPreviewStorage(),

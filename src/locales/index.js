@@ -6,3 +6,9 @@ export const resources = { en, es };
 
 /** The first language is the default. */
 export const LANGUAGES = Object.keys(resources);
+
+/** Each language is named in itself, so that a user can find it from any other. */
+export const LANGUAGE_OPTIONS = [
+  { value: 'en', label: 'English' },
+  { value: 'es', label: 'Español' },
+];

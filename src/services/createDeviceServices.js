@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 
 import { appState } from './appState';
@@ -25,6 +26,7 @@ export function createDeviceServices() {
     // First, so that an error in another adapter's setup is reported.
     crashReports: createCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN),
     apiUrl: getApiUrl(process.env.EXPO_PUBLIC_API_URL),
+    appVersion: Constants.expoConfig?.version,
     fetch,
     WebSocket,
     storage: AsyncStorage,

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDialogs } from '../../components/DialogProvider';
 import { useRuntime } from '../../sync/RuntimeContext';
+import { useAccountEmail } from './useAccountEmail';
 
 /**
  * After a session expires, its unsent changes stay on the phone until another account signs in.
@@ -11,9 +12,10 @@ export function useConfirmAccountSwitch() {
   const { t } = useTranslation();
   const { session } = useRuntime();
   const { confirm } = useDialogs();
+  const previousEmail = useAccountEmail();
 
   return async function confirmAccountSwitch(email) {
-    const { status, email: previousEmail } = session.store.getState();
+    const { status } = session.store.getState();
     if (status !== 'expired' || email.toLowerCase() === previousEmail?.toLowerCase()) return true;
 
     const count = await session.countUnsentChanges();

@@ -1,0 +1,1 @@
+export { TeamNameScreen as default } from '../../../src/features/team/TeamNameScreen';

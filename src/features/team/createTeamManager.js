@@ -1,0 +1,84 @@
+import { createStore } from 'zustand/vanilla';
+
+import { ApiError, NetworkError } from '../../api/errors';
+import { readStoredValue, writeStoredValue } from '../../lib/storedValue';
+import { createSerialExecutor } from '../../sync/createSerialExecutor';
+import { subscribeToSyncEnd } from '../../sync/subscribeToSyncEnd';
+
+const STORAGE_KEY = 'inviteCode';
+const EMPTY_STATE = { inviteCode: null, revision: null };
+
+/**
+ * The owner's requests, and the invite code. Sync never carries the code, so it is stored here
+ * with the team's revision, and fetched again when a sync brings another revision.
+ */
+export function createTeamManager({ api, session, records, sync, accountStorage, services }) {
+  const store = createStore(() => EMPTY_STATE);
+  const runSerially = createSerialExecutor();
+  let unsubscribeFromSync;
+
+  session.addEraseHandler(() => store.setState(EMPTY_STATE));
+
+  function saveState(state) {
+    store.setState(state);
+    // A code that is not stored is fetched again after the next start.
+    return writeStoredValue(accountStorage, STORAGE_KEY, state).catch(
+      services.crashReports.captureError,
+    );
+  }
+
+  async function requestTeam(method, path, options) {
+    const { inviteCode = null, ...team } = await api.request(method, path, options);
+    await saveState({ inviteCode, revision: team.revision });
+    await records.putServerRecord('teams', team);
+  }
+
+  async function updateInviteCode() {
+    const { status, uid, teamId } = session.store.getState();
+    const team = status === 'signedIn' ? records.getRecord('teams', teamId) : null;
+    const { inviteCode, revision } = store.getState();
+    if (!team) return;
+
+    if (team.ownerId !== uid) {
+      if (inviteCode) await saveState(EMPTY_STATE);
+    } else if (revision !== team.revision) {
+      await requestTeam('GET', '/team');
+    }
+  }
+
+  /** Never rejects: the next sync repeats a failed request. */
+  function refreshInviteCode() {
+    return runSerially(updateInviteCode).catch((error) => {
+      if (error instanceof ApiError || error instanceof NetworkError) return;
+      services.crashReports.captureError(error);
+    });
+  }
+
+  async function changeMembers(method, path, options) {
+    await requestTeam(method, path, options);
+    await sync.run();
+  }
+
+  return {
+    store,
+    refreshInviteCode,
+    renameTeam: (name) => requestTeam('PATCH', '/team', { body: { name } }),
+    replaceInviteCode: () => requestTeam('POST', '/team/invite-code'),
+    transferOwnership: (uid) => changeMembers('PUT', '/team/owner', { body: { uid } }),
+    removeMember: (uid) =>
+      changeMembers('DELETE', '/team/members/{uid}', { params: { path: { uid } } }),
+
+    async load() {
+      store.setState((await readStoredValue(accountStorage, STORAGE_KEY)) ?? EMPTY_STATE);
+    },
+
+    start() {
+      unsubscribeFromSync ??= subscribeToSyncEnd(sync, refreshInviteCode);
+    },
+
+    stop() {
+      unsubscribeFromSync?.();
+      unsubscribeFromSync = undefined;
+    },
+  };
+}
