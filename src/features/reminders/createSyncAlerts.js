@@ -1,4 +1,5 @@
 import { getRecordPath } from '../../navigation/getRecordPath';
+import { describeLatestMessage, getConversationName } from '../chat/conversationText';
 
 const MAX_SEPARATE_ASSIGNMENTS = 3;
 
@@ -31,9 +32,29 @@ function describeAssignments(tasks, { records, t }) {
   });
 }
 
-/** Collects what a sync finds that deserves a notification at once: newly assigned tasks. */
-export function createSyncAlerts({ records, mutations, session }) {
+// One id for each conversation, so that a later message replaces the earlier notification.
+const getMessageAlertId = (conversationId) => `messages:${conversationId}`;
+
+function describeMessage(conversation, { records, t }) {
+  const { id, contactId, latestMessage, unread } = conversation;
+  const contact = records.getRecord('contacts', contactId);
+  const name = getConversationName(conversation, contact) || t('chat:unknownSender');
+  return {
+    id: getMessageAlertId(id),
+    channel: 'messages',
+    title: unread > 1 ? t('reminders:messages', { name, count: unread }) : name,
+    body: describeLatestMessage(latestMessage, t),
+    href: getRecordPath('conversations', id),
+  };
+}
+
+/** Collects what a sync finds that notifies at once: assigned tasks and incoming messages. */
+export function createSyncAlerts({ records, mutations, session, chat }) {
   const assignedTaskIds = new Set();
+  const unreadConversationIds = new Set();
+  const readConversationIds = new Set();
+
+  const listRecords = (type, ids) => Array.from(ids, (id) => records.getRecord(type, id));
 
   function collectTask({ id, previous, current }) {
     const { uid } = session.store.getState();
@@ -42,8 +63,15 @@ export function createSyncAlerts({ records, mutations, session }) {
     if (isNewlyAssigned && !mutations.isUnsynced('tasks', id)) assignedTaskIds.add(id);
   }
 
+  function collectConversation({ id, previous, current }) {
+    if (previous?.unread > 0 && !current?.unread) readConversationIds.add(id);
+    const message = current?.latestMessage;
+    const isNewMessage = message?.direction === 'in' && message.id !== previous?.latestMessage?.id;
+    if (isNewMessage && chat.getOpenConversationId() !== id) unreadConversationIds.add(id);
+  }
+
   function clear() {
-    assignedTaskIds.clear();
+    [assignedTaskIds, unreadConversationIds, readConversationIds].forEach((ids) => ids.clear());
   }
 
   return {
@@ -52,20 +80,22 @@ export function createSyncAlerts({ records, mutations, session }) {
     collectChanges(changes) {
       for (const change of changes) {
         if (change.type === 'tasks') collectTask(change);
+        else if (change.type === 'conversations') collectConversation(change);
       }
     },
 
     /** Returns `{ alerts, obsoleteIds }` for the changes collected since the last call. */
     takeAlerts(context) {
-      const { member } = context;
-      const tasks = Array.from(assignedTaskIds, (id) => records.getRecord('tasks', id)).filter(
-        (task) => isOpenTaskOf(task, member.uid),
+      const { uid, notifyTasks, notifyMessages } = context.member;
+      const tasks = listRecords('tasks', assignedTaskIds).filter(
+        (task) => notifyTasks && isOpenTaskOf(task, uid),
       );
+      const messageAlerts = listRecords('conversations', unreadConversationIds)
+        .filter((conversation) => notifyMessages && conversation?.unread > 0)
+        .map((conversation) => describeMessage(conversation, context));
+      const obsoleteIds = Array.from(readConversationIds, getMessageAlertId);
       clear();
-      return {
-        alerts: member.notifyTasks ? describeAssignments(tasks, context) : [],
-        obsoleteIds: [],
-      };
+      return { alerts: [...describeAssignments(tasks, context), ...messageAlerts], obsoleteIds };
     },
   };
 }
