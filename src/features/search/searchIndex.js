@@ -1,9 +1,7 @@
-import { createMatcher } from './matchEntries';
-import { clearEntry, createEmptyIndex, putEntry } from './searchEntries';
+import { findMatches } from './findMatches';
+import { BLOCK_SIZE, clearEntry, createEmptyIndex, getBlock, putEntry } from './searchEntries';
 import { SEARCH_FIELDS, SEARCH_TYPES } from './searchFields';
 import { parseQuery } from './searchQuery';
-
-const RECORDS_PER_STEP = 250;
 
 /** Types with no `recency` field are already in the order in which they reached the phone. */
 function sortByRecency(records, field) {
@@ -16,12 +14,14 @@ export function* buildSearchIndexInSteps(recordsByType) {
   const index = createEmptyIndex();
   for (const type of SEARCH_TYPES) {
     const records = sortByRecency(recordsByType[type] ?? [], SEARCH_FIELDS[type].recency);
-    for (let start = 0; start < records.length; start += RECORDS_PER_STEP) {
+    for (let start = 0; start < records.length; start += BLOCK_SIZE) {
       yield;
-      records
-        .slice(start, start + RECORDS_PER_STEP)
-        .forEach((record) => putEntry(index, type, record));
+      records.slice(start, start + BLOCK_SIZE).forEach((record) => putEntry(index, type, record));
     }
+  }
+  for (let blockIndex = 0; blockIndex < index.blocks.length; blockIndex += 1) {
+    yield;
+    getBlock(index, blockIndex);
   }
   return index;
 }
@@ -46,16 +46,7 @@ export function updateSearchIndex(index, changes) {
 /** Lists `{ type, items }` for each type with a match. The best group and item come first. */
 export function searchGroups(index, query) {
   const parsedQuery = parseQuery(query);
-  if (!parsedQuery) return [];
-  const matchEntries = createMatcher(parsedQuery);
-
-  return SEARCH_TYPES.map((type, order) => ({
-    type,
-    order,
-    ...matchEntries(type, index[type].entries),
-  }))
-    .filter(({ items }) => items.length > 0)
-    .sort((left, right) => left.bestRank - right.bestRank || left.order - right.order);
+  return parsedQuery ? findMatches(index, parsedQuery) : [];
 }
 
 /** Lists `{ type, id, ... }` for every match, in the order of `searchGroups`. */

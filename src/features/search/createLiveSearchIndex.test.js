@@ -1,0 +1,50 @@
+import { buildClient } from '../../../dev/testing/buildRecords';
+import { createStubbedRuntime } from '../../../dev/testing/createStubbedRuntime';
+import { createLiveSearchIndex } from './createLiveSearchIndex';
+import { searchRecords } from './searchIndex';
+
+const client = buildClient();
+
+async function startSlowBuild() {
+  const runtime = await createStubbedRuntime({ clients: [client] });
+  const { store, build } = createLiveSearchIndex(runtime.records);
+  jest.useFakeTimers();
+  // Each read of the clock is a second later, so each slice runs one step.
+  let now = 0;
+  jest.spyOn(Date, 'now').mockImplementation(() => (now += 1000));
+  build();
+  return { ...runtime, store };
+}
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
+
+test('includes an edit made between two slices of the build', async () => {
+  const { store, mutations } = await startSlowBuild();
+  await mutations.updateRecord('clients', client.id, { name: 'Faro' });
+  expect(store.getState().index).toBeNull();
+
+  jest.runAllTimers();
+
+  expect(searchRecords(store.getState().index, 'faro')).toHaveLength(1);
+});
+
+test('abandons the build at sign-out', async () => {
+  const { store, session } = await startSlowBuild();
+
+  await session.signOut();
+  jest.runAllTimers();
+
+  expect(store.getState().index).toBeNull();
+});
+
+test('drops the built index at sign-out', async () => {
+  const { store, session } = await startSlowBuild();
+  jest.runAllTimers();
+
+  await session.signOut();
+
+  expect(store.getState().index).toBeNull();
+});
