@@ -1,3 +1,4 @@
+/** The picker cancels, unless a test sets the result of the `pickContact` mock. */
 export function createFakeContactServices() {
-  return {};
+  return { addressBook: { pickContact: jest.fn(async () => null) } };
 }

@@ -1,0 +1,85 @@
+import { expect, test } from '../support/fixtures';
+
+const CLIENTS_CSV = `Clientes 2027
+
+Nombre;Apellidos;Empresa;Teléfono móvil;Correo electrónico;Ciudad
+Inés;Peña;Faro Editorial;600 111 222;ines@faro.example;Madrid
+Óscar;Muñoz;Faro Editorial;600 111 333;oscar@faro.example;Madrid
+Lucía;Serrano;;611 222 333;lucia@example.com;Sevilla
+Pau;Ferrer;Lumen SA;622 333 444;pau@lumen.example;Valencia
+;;;633 444 555;;Bilbao
+Lucía;Serrano;;611222333;;Sevilla
+;;Asociación de Comerciantes del Casco Antiguo de Valladolid;983 000 111;;Valladolid
+`;
+
+async function pickFile(page, label, name, content) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: label }).click();
+  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+}
+
+test('import', async ({ page, openApp, translate, capture }) => {
+  await openApp('/clients/import');
+  await expect(page.getByText(translate('imports:start.title'))).toBeVisible();
+  await capture('import-start');
+
+  await pickFile(page, translate('imports:start.choose'), 'Clientes 2027.csv', CLIENTS_CSV);
+  await expect(page.getByTestId('submit')).toBeEnabled();
+  await capture('import-preview');
+
+  await page.getByRole('button', { name: /^Nombre,/ }).click();
+  await capture('import-column');
+  await page
+    .getByRole('button', { name: translate('common:actions.cancel') })
+    .last()
+    .click();
+
+  await page.getByText(translate('imports:columns.title')).hover();
+  await page.mouse.wheel(0, 3000);
+  await capture('import-preview-end');
+
+  await page.getByTestId('submit').click();
+  await expect(page.getByText(translate('imports:summary.seeClients'))).toBeVisible();
+  await capture('import-summary');
+
+  await pickFile(page, translate('imports:summary.importAnother'), 'uno.csv', 'name\nEva Sol');
+  await page.getByTestId('submit').click();
+  await expect(page.getByText(translate('imports:summary.completeTitle'))).toBeVisible();
+  await capture('import-summary-complete');
+});
+
+test('import failures', async ({ page, phone, openEmptyTeam, translate, capture }) => {
+  const chooseAnother = translate('imports:file.chooseAnother');
+  await openEmptyTeam('/clients/import');
+  await pickFile(page, translate('imports:start.choose'), 'Clientes.pdf', '%PDF-1.7');
+  await expect(page.getByText(translate('imports:errors.unsupported'))).toBeVisible();
+  await capture('import-refused');
+
+  await phone.goOffline();
+  await pickFile(page, chooseAnother, 'Clientes.csv', CLIENTS_CSV);
+  await expect(page.getByText(translate('common:errors.network'))).toBeVisible();
+  await capture('import-offline');
+
+  await phone.goOnline();
+  await page.route('**/imports/clients', () => {});
+  await page.getByRole('button', { name: translate('common:actions.retry') }).click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await capture('import-reading');
+});
+
+test('address book', async ({ page, openEmptyTeam, translate, capture }) => {
+  const fillButton = page.getByRole('button', { name: translate('addressBook:fill') });
+  await openEmptyTeam('/clients/new');
+  await page.evaluate(() => (window.previewPermissions = { contacts: 'denied' }));
+  await fillButton.click();
+  await expect(page.getByText(translate('addressBook:denied'))).toBeVisible();
+  await capture('address-book-denied');
+
+  await page.evaluate(() => (window.previewPermissions = {}));
+  await fillButton.click();
+  await capture('address-book-numbers');
+  await page.getByRole('button', { name: '+34 600 111 222' }).click();
+  await expect(page.getByTestId('name')).toHaveValue('Inés Peña');
+  await capture('address-book-filled');
+});
