@@ -36,3 +36,8 @@ body::after {
   border-radius: 3px;
   background: white;
 }
+
+/* A phone's multiline input starts at one line and grows with its text. */
+textarea {
+  field-sizing: content;
+}

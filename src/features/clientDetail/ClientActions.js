@@ -1,5 +1,6 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Mail from 'lucide-react-native/icons/mail';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +14,7 @@ import { useOpenUrl } from '../../components/useOpenUrl';
 import { formatPhone } from '../../lib/phone';
 import { openNewRecordForm, openRecordForm } from '../../navigation/navigation';
 import { useRecordGroup } from '../../sync/hooks';
+import { useOpenChat } from '../chat/useOpenChat';
 import { CONTACTS_BY_CLIENT, sortByName } from '../clients/clientIndexes';
 import { buildCallUrl, buildEmailUrl } from './contactUrls';
 
@@ -35,11 +37,15 @@ export function ClientActions({ client }) {
   const { t } = useTranslation();
   const { chooseOption } = useDialogs();
   const openUrl = useOpenUrl();
+  const openChat = useOpenChat();
   const contacts = useRecordGroup(CONTACTS_BY_CLIENT, client.id);
 
   /** Resolves to the client or the contact to reach by `field`, and asks if there are several. */
   async function chooseRecipient(field, title) {
-    const recipients = [client, ...sortByName(contacts)].filter((record) => record[field]);
+    const reachableContacts = sortByName(contacts).filter((contact) => contact[field]);
+    const hasOwnValue =
+      client[field] && !contacts.some((contact) => contact[field] === client[field]);
+    const recipients = hasOwnValue ? [client, ...reachableContacts] : reachableContacts;
     if (recipients.length === 0) {
       const onPress = () => openRecordForm('clients', client.id);
       showToast(t(`clients:detail.missing.${field}`), { label: t('common:actions.add'), onPress });
@@ -59,6 +65,11 @@ export function ClientActions({ client }) {
     if (recipient) openUrl(buildCallUrl(recipient.phone));
   }
 
+  async function startChat() {
+    const recipient = await chooseRecipient('phone', t('clients:detail.chat'));
+    if (recipient) openChat(recipient === client ? { client } : { contact: recipient });
+  }
+
   async function writeEmail() {
     const recipient = await chooseRecipient('email', t('clients:detail.email'));
     if (recipient) openUrl(buildEmailUrl(recipient.email));
@@ -67,6 +78,7 @@ export function ClientActions({ client }) {
   return (
     <View className="flex-row gap-2">
       <ActionTile icon={Phone} label={t('clients:detail.call')} onPress={startCall} />
+      <ActionTile icon={MessageCircle} label={t('clients:detail.chat')} onPress={startChat} />
       <ActionTile icon={Mail} label={t('clients:detail.email')} onPress={writeEmail} />
       <ActionTile
         icon={CalendarPlus}

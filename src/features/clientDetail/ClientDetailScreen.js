@@ -8,6 +8,7 @@ import { Screen, ScrollContent } from '../../components/Screen';
 import { SyncNotice } from '../../components/SyncNotice';
 import { useRecord } from '../../sync/hooks';
 import { ClientEventsSection } from '../agenda/ClientEventsSection';
+import { ClientChatsSection } from '../chat/ClientChatsSection';
 import { ClientContractsSection } from '../contracts/ClientContractsSection';
 import { ClientFinancesSection } from '../finances/ClientFinancesSection';
 import { ClientProjectsSection } from '../projects/ClientProjectsSection';
@@ -31,6 +32,7 @@ export function ClientDetailScreen() {
         <ContactsSection clientId={client.id} />
         <ClientProjectsSection clientId={client.id} />
         <ClientContractsSection clientId={client.id} />
+        <ClientChatsSection clientId={client.id} />
         <ClientEventsSection clientId={client.id} />
         <ClientFinancesSection clientId={client.id} />
       </ScrollContent>

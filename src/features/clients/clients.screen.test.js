@@ -126,7 +126,7 @@ test('Call asks whom to call when there are several numbers', async () => {
   });
 
   await pressButton('Call');
-  await pressButton(/Marta Gil/);
+  await pressButton(/^Marta Gil/);
 
   expect(app.services.linking.openUrl).toHaveBeenCalledWith('tel:+34612345678');
 });
@@ -137,6 +137,14 @@ test("Email opens a message to the client's address", async () => {
   await pressButton('Email');
 
   expect(app.services.linking.openUrl).toHaveBeenCalledWith('mailto:hola@lumen.example');
+});
+
+test('Open chat opens the WhatsApp app while the team has no number', async () => {
+  const { app } = await renderClient({ contacts: [{ name: 'Marta Gil', phone: '+34612345678' }] });
+
+  await pressButton('Open chat with Marta Gil');
+
+  expect(app.services.linking.openUrl).toHaveBeenCalledWith('https://wa.me/34612345678');
 });
 
 test('deleting a client keeps its projects', async () => {

@@ -6,10 +6,11 @@ import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Logo } from '../../components/Logo';
+import { useUnreadCount } from '../chat/hooks';
 
 export function HomeHeader() {
   const { t } = useTranslation();
-  const unreadCount = 0;
+  const unreadCount = useUnreadCount();
 
   return (
     <View className="flex-row items-center gap-2 py-3 pl-5 pr-4">

@@ -11,6 +11,7 @@ import { Text } from '../../components/Text';
 import { getMonth } from '../../lib/dates';
 import { useFormatters, useToday } from '../../settings/hooks';
 import { useRecordGroup, useRecordQuery } from '../../sync/hooks';
+import { useUnreadCount } from '../chat/hooks';
 import { listEndingContracts } from '../contracts/contractIndexes';
 import { getTotalsByCurrency } from '../finances/totals';
 import { TRANSACTIONS_BY_MONTH } from '../finances/transactionIndexes';
@@ -40,7 +41,7 @@ function ModuleTile({ icon, title, caption, path, isHighlighted = false }) {
 
 export function ChatsTile() {
   const { t } = useTranslation();
-  const unreadCount = 0;
+  const unreadCount = useUnreadCount();
 
   return (
     <ModuleTile

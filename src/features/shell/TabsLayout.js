@@ -7,6 +7,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import { TabBar } from '../../components/TabBar';
+import { useUnreadCount } from '../chat/hooks';
 
 const TAB_ICONS = {
   index: House,
@@ -18,6 +19,7 @@ const TAB_ICONS = {
 
 export function TabsLayout() {
   const { t } = useTranslation();
+  const unreadCount = useUnreadCount();
 
   return (
     <Tabs
@@ -28,7 +30,14 @@ export function TabsLayout() {
       <Tabs.Screen name="clients" options={{ title: t('common:tabs.clients') }} />
       <Tabs.Screen name="work" options={{ title: t('common:tabs.work') }} />
       <Tabs.Screen name="agenda" options={{ title: t('common:tabs.agenda') }} />
-      <Tabs.Screen name="more" options={{ title: t('common:tabs.more') }} />
+      <Tabs.Screen
+        name="more"
+        options={{
+          title: t('common:tabs.more'),
+          tabBarBadge: unreadCount,
+          tabBarAccessibilityLabel: t('home:moreTab', { count: unreadCount }),
+        }}
+      />
     </Tabs>
   );
 }
