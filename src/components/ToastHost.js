@@ -46,17 +46,22 @@ function ToastBody({ text1: message, props: { action }, isVisible, hide }) {
 
 const TOAST_CONFIG = { info: (props) => <ToastBody {...props} /> };
 
+/** The distance from the bottom that keeps a toast off the current screen's own controls. */
+function useToastOffset() {
+  const { edge, aboveTabBar, aboveAddButton } = useBottomSpace();
+  const segments = useSegments();
+  if (segments.includes('(tabs)')) return aboveAddButton;
+  // A conversation's reply field and a form's submit button are about as high as the tab bar.
+  const hasBottomBar = segments.includes('chats') || ['new', 'edit'].includes(segments.at(-1));
+  return hasBottomBar ? aboveTabBar : edge;
+}
+
 export function ToastHost() {
-  const { edge, aboveAddButton } = useBottomSpace();
-  const isOnTab = useSegments().includes('(tabs)');
+  const bottom = useToastOffset();
 
   // The library reads `bottomOffset` once for each toast, and a toast can outlive its screen.
   return (
-    <View
-      pointerEvents="box-none"
-      className="absolute inset-x-0 top-0"
-      style={{ bottom: isOnTab ? aboveAddButton : edge }}
-    >
+    <View pointerEvents="box-none" className="absolute inset-x-0 top-0" style={{ bottom }}>
       <Toast config={TOAST_CONFIG} type="info" position="bottom" bottomOffset={0} />
     </View>
   );

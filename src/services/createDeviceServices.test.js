@@ -6,6 +6,7 @@ import { Share } from 'react-native';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createDeviceServices } from './createDeviceServices';
 
+jest.mock('expo-contacts', () => ({ ContactField: {} }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
