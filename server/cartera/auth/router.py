@@ -37,9 +37,7 @@ async def sign_up(
 async def sign_in(
     body: SignInRequest, client_address: ClientAddress, context: AppContext
 ) -> Session:
-    member = await service.verify_credentials(context, body, client_address=client_address)
-    async with context.begin() as transaction:
-        return await service.start_session(transaction, context.settings, member)
+    return await service.sign_in(context, body, client_address=client_address)
 
 
 @router.post("/signout", status_code=204)

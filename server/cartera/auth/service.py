@@ -1,6 +1,7 @@
+from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import Row, select
 
 from cartera import limits
 from cartera.auth.passwords import hash_password, verify_password
@@ -10,6 +11,7 @@ from cartera.auth.sessions import create_session_token
 from cartera.context import Context, Transaction
 from cartera.errors import UnauthorizedError, ValidationFailedError
 from cartera.settings import Settings
+from cartera.sync.revisions import lock_team
 from cartera.teams import service as teams_service
 from cartera.teams.models import members
 from cartera.teams.schemas import Member, Team
@@ -73,9 +75,18 @@ def list_sign_in_limits(*, email: str, client_address: str) -> list[RateLimit]:
     ]
 
 
-async def verify_credentials(
-    context: Context, request: SignInRequest, *, client_address: str
-) -> Member:
+async def is_password_current(transaction: Transaction, member_row: Row[Any]) -> bool:
+    """Lock the team, and check that no password change or deletion overtook the verification."""
+    await lock_team(transaction, team_id=member_row.team_id)
+    password_hash = await transaction.scalar(
+        select(members.c.password_hash).where(
+            members.c.team_id == member_row.team_id, members.c.id == member_row.id
+        )
+    )
+    return bool(password_hash == member_row.password_hash)
+
+
+async def sign_in(context: Context, request: SignInRequest, *, client_address: str) -> Session:
     async with limit_failures(
         context,
         RateLimit(f"sign-in-address:{client_address}", MAX_SIGN_IN_FAILURES_PER_ADDRESS),
@@ -90,5 +101,8 @@ async def verify_credentials(
             # An unknown email takes as long as a wrong password.
             await hash_password(request.password, rounds=context.settings.bcrypt_rounds)
         elif await verify_password(request.password, row.password_hash):
-            return teams_service.convert_member_row(row)
+            async with context.begin() as transaction:
+                if await is_password_current(transaction, row):
+                    member = teams_service.convert_member_row(row)
+                    return await start_session(transaction, context.settings, member)
         raise UnauthorizedError("invalid_credentials", "email or password is incorrect.")

@@ -1,6 +1,7 @@
 import pytest
 
 from cartera.accounts.credentials import MAX_CREDENTIAL_CHANGES_PER_MEMBER
+from cartera.auth import service as auth_service
 from tests.support.api import (
     PASSWORD,
     ApiClient,
@@ -60,6 +61,16 @@ async def test_password_change_ends_only_the_members_other_sessions(app, owner_a
     assert get_error(await other_phone.get("/sync")) == (401, "session_expired", None)
     assert (await owner_api.get("/sync")).status_code == 200
     assert (await member_api.get("/sync")).status_code == 200
+
+
+async def test_password_change_refuses_a_sign_in_that_is_under_way(app, owner_api, monkeypatch):
+    async def verify_during_change(*_):
+        await change_credential(owner_api, "password", NEW_PASSWORD)
+        return True
+
+    monkeypatch.setattr(auth_service, "verify_password", verify_during_change)
+
+    assert (await sign_in(app, owner_api.member["email"])).status_code == 401
 
 
 @pytest.mark.parametrize("field", ["email", "password"])

@@ -60,6 +60,26 @@ async def test_deleted_team_leaves_no_row_and_no_file(context, owner_api, member
     assert not get_team_directory(context, owner_api).exists()
 
 
+async def test_only_tables_without_team_data_outlive_a_team(context):
+    statement = text(
+        "SELECT tablename FROM pg_tables WHERE schemaname = 'public' EXCEPT "
+        "SELECT conrelid::regclass::text FROM pg_constraint "
+        "WHERE confrelid = 'teams'::regclass AND confdeltype = 'c'"
+    )
+
+    async with context.connect() as connection:
+        table_names = set(await connection.scalars(statement))
+
+    assert table_names == {
+        "alembic_version",
+        "job_runs",
+        "member_tombstones",
+        "pending_file_deletions",
+        "rate_limit_counters",
+        "teams",
+    }
+
+
 async def test_team_deletion_leaves_another_team_intact(context, owner_api, other_team_api):
     await fill_team(context, owner_api)
     await fill_team(context, other_team_api)
