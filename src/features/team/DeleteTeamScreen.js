@@ -28,6 +28,8 @@ const COUNTED_TYPES = [
   'conversations',
 ];
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const confirmationSchema = z.object({ teamName: requiredName });
 
 const API_ERRORS = { validation_failed: { field: 'teamName', message: 'team:delete.mismatch' } };
@@ -41,6 +43,7 @@ function TeamDeletionSummary({ team, teammateCount }) {
   const records = useRecordQuery(COUNTED_TYPES, countRecords)
     .filter(({ count }) => count > 0)
     .map(({ type, count }) => t(`common:recordCounts.${type}`, { count }))
+    .map((text) => text.replace(' ', NO_BREAK_SPACE))
     .join(', ');
 
   return (

@@ -147,3 +147,9 @@ test('an invite link opens sign-up with the code filled in', async () => {
 
   expect(await screen.findByLabelText('Invite code')).toHaveDisplayValue('ABCD2345');
 });
+
+test('an invite link opens Home on a phone that is signed in', async () => {
+  await renderApp({ path: '/sign-up?inviteCode=ABCD2345' });
+
+  expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+});
