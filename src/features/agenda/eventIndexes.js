@@ -3,6 +3,9 @@ import { defineGroupIndex } from '../../sync/indexes';
 import { MAX_ZONE_DAY_DIFFERENCE, isWeekly, listOccurrences } from './occurrences';
 
 const SEVERAL_MONTHS = 'severalMonths';
+const MAX_CACHED_RANGES = 12;
+
+const cachesByRange = new Map();
 
 // Keys are slices of the stored text, so building the index parses no date.
 const EVENTS_BY_MONTH = defineGroupIndex({
@@ -52,13 +55,33 @@ export function attachEvent(occurrence, event) {
   return occurrence;
 }
 
-/** Lists `{ id, event, ...occurrence }` for every event of the team that touches `range`. */
+/** Returns a recent range's occurrences by event, so that an edit expands only the edited event. */
+function getRangeCache({ firstDate, lastDate, timeZone }) {
+  const key = `${firstDate} ${lastDate} ${timeZone}`;
+  const cache = cachesByRange.get(key) ?? new WeakMap();
+  // A Map keeps insertion order, so its first key is the least recently used.
+  cachesByRange.delete(key);
+  cachesByRange.set(key, cache);
+  if (cachesByRange.size > MAX_CACHED_RANGES)
+    cachesByRange.delete(cachesByRange.keys().next().value);
+  return cache;
+}
+
+/**
+ * Lists `{ id, event, ...occurrence }` for every event of the team that touches `range`, in order.
+ * The occurrences are shared between calls, and must not be changed.
+ */
 export function listRangeOccurrences(records, range) {
+  const cache = getRangeCache(range);
   const occurrences = [];
   for (const event of listCandidateEvents(records, range)) {
-    for (const occurrence of listOccurrences(event, range)) {
-      occurrences.push(attachEvent(occurrence, event));
+    if (!cache.has(event)) {
+      cache.set(
+        event,
+        listOccurrences(event, range).map((entry) => attachEvent(entry, event)),
+      );
     }
+    occurrences.push(...cache.get(event));
   }
   return occurrences.sort(compareOccurrences);
 }

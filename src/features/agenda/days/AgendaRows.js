@@ -59,7 +59,7 @@ function TimeColumn({ occurrence, date }) {
   );
 }
 
-// Occurrences are rebuilt on each change, but their content follows from these values.
+// An occurrence can be rebuilt with the same content, which follows from these values.
 const showSameOccurrence = (left, right) =>
   left.date === right.date &&
   left.occurrence.event === right.occurrence.event &&

@@ -62,6 +62,7 @@ export const DayCell = memo(function DayCell({ onSelect, ...day }) {
       className="flex-1 items-center"
     >
       <View
+        collapsable={false}
         className={`mt-0.5 h-[30px] w-[30px] items-center justify-center rounded-full ${background}`}
       >
         <Text isTabular color={color} weight={weight} maxFontSizeMultiplier={1.2}>

@@ -32,7 +32,8 @@ function EventBar({
   continuesAfter,
 }) {
   const { background, color } = getBarTone(event);
-  const startEdge = continuesBefore ? '-ml-1.5 pl-3' : 'ml-0.5 rounded-l-md pl-1.5';
+  const continuedStartEdge = firstColumn === 0 ? '-ml-1.5 pl-3' : 'pl-1.5';
+  const startEdge = continuesBefore ? continuedStartEdge : 'ml-0.5 rounded-l-md pl-1.5';
   const endEdge = continuesAfter ? '-mr-1.5' : 'mr-0.5 rounded-r-md';
 
   return (

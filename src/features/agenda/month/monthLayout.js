@@ -1,13 +1,7 @@
-import {
-  addDays,
-  countDaysBetween,
-  getMonthRange,
-  getWeekday,
-  toDayNumber,
-} from '../../../lib/dates';
+import { addDays, countDaysBetween, getMonthRange, getWeekday } from '../../../lib/dates';
 import { listAgendaEntries } from '../days/agendaDays';
 
-export const MAX_LANE_COUNT = 2;
+const MAX_LANE_COUNT = 2;
 
 /** Returns the dates of the whole weeks that hold `month`. */
 export function getGridRange(month, firstWeekday) {
@@ -19,38 +13,40 @@ export function getGridRange(month, firstWeekday) {
   };
 }
 
-function createWeek(firstDate) {
-  const days = Array.from({ length: 7 }, (_, column) => ({
-    date: addDays(firstDate, column),
-    eventCount: 0,
-    dotCount: 0,
-    hiddenBarCount: 0,
-    taskCount: 0,
-    contractCount: 0,
-  }));
-  return { days, bars: [], laneEndColumns: [] };
+function createDay(date) {
+  return { date, eventCount: 0, dotCount: 0, hiddenBarCount: 0, taskCount: 0, contractCount: 0 };
 }
 
-/** Bars arrive in start order, so the first lane that has ended is free. */
-function addBar(week, occurrence) {
-  const startOffset = countDaysBetween(week.days[0].date, occurrence.firstDate);
-  const endOffset = countDaysBetween(week.days[0].date, occurrence.lastDate);
-  if (endOffset < 0 || startOffset > 6) return;
+/** A bar keeps its lane for the week. One that found no lane takes the first that becomes free. */
+function layOutWeek(days, multiDayOccurrences) {
+  const bars = [];
+  const lanes = new Array(MAX_LANE_COUNT).fill(null);
 
-  const firstColumn = Math.max(startOffset, 0);
-  const lastColumn = Math.min(endOffset, 6);
-  let lane = 0;
-  while (week.laneEndColumns[lane] >= firstColumn) lane += 1;
-  const isHidden = lane >= MAX_LANE_COUNT;
+  days.forEach((day, column) => {
+    const { date } = day;
+    for (const occurrence of multiDayOccurrences) {
+      if (occurrence.firstDate > date || occurrence.lastDate < date) continue;
+      day.eventCount += 1;
+      if (lanes.includes(occurrence)) continue;
 
-  for (const day of week.days.slice(firstColumn, lastColumn + 1)) {
-    day.eventCount += 1;
-    if (isHidden) day.hiddenBarCount += 1;
-  }
-  if (isHidden) return;
-  week.laneEndColumns[lane] = lastColumn;
-  const edges = { continuesBefore: startOffset < 0, continuesAfter: endOffset > 6 };
-  week.bars.push({ occurrence, lane, firstColumn, lastColumn, ...edges });
+      const lane = lanes.findIndex((occupant) => !occupant || occupant.lastDate < date);
+      if (lane === -1) {
+        day.hiddenBarCount += 1;
+        continue;
+      }
+      lanes[lane] = occurrence;
+      const endColumn = column + countDaysBetween(date, occurrence.lastDate);
+      bars.push({
+        occurrence,
+        lane,
+        firstColumn: column,
+        lastColumn: Math.min(endColumn, 6),
+        continuesBefore: occurrence.firstDate < date,
+        continuesAfter: endColumn > 6,
+      });
+    }
+  });
+  return { days, bars, laneCount: lanes.filter(Boolean).length };
 }
 
 /**
@@ -60,28 +56,26 @@ function addBar(week, occurrence) {
 export function buildMonthWeeks(records, { month, firstWeekday, timeZone, memberUid }) {
   const range = getGridRange(month, firstWeekday);
   const entries = listAgendaEntries(records, { ...range, timeZone, memberUid });
-  const weekCount = (countDaysBetween(range.firstDate, range.lastDate) + 1) / 7;
-  const weeks = Array.from({ length: weekCount }, (_, index) =>
-    createWeek(addDays(range.firstDate, index * 7)),
+  const dayCount = countDaysBetween(range.firstDate, range.lastDate) + 1;
+  const days = Array.from({ length: dayCount }, (_, index) =>
+    createDay(addDays(range.firstDate, index)),
   );
-  const days = weeks.flatMap((week) => week.days);
-  const firstDay = toDayNumber(range.firstDate);
-  const getDay = (date) => days[toDayNumber(date) - firstDay];
+  const daysByDate = new Map(days.map((day) => [day.date, day]));
+  const multiDayOccurrences = [];
 
   for (const occurrence of entries.occurrences) {
     if (occurrence.firstDate === occurrence.lastDate) {
-      const day = getDay(occurrence.firstDate);
+      const day = daysByDate.get(occurrence.firstDate);
       day.eventCount += 1;
       day.dotCount += 1;
     } else {
-      weeks.forEach((week) => addBar(week, occurrence));
+      multiDayOccurrences.push(occurrence);
     }
   }
-  for (const { date } of entries.dueTasks) getDay(date).taskCount += 1;
-  for (const { end } of entries.contracts) getDay(end).contractCount += 1;
+  for (const { date } of entries.dueTasks) daysByDate.get(date).taskCount += 1;
+  for (const { end } of entries.contracts) daysByDate.get(end).contractCount += 1;
 
-  return weeks.map(({ laneEndColumns, ...week }) => ({
-    ...week,
-    laneCount: laneEndColumns.length,
-  }));
+  return Array.from({ length: dayCount / 7 }, (_, index) =>
+    layOutWeek(days.slice(index * 7, index * 7 + 7), multiDayOccurrences),
+  );
 }

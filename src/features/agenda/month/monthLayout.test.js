@@ -60,3 +60,18 @@ test('counts the bars past the last lane on each of their days', async () => {
 
   expect(week.days.map(({ hiddenBarCount }) => hiddenBarCount)).toEqual([0, 1, 1, 2, 1, 0, 0]);
 });
+
+test('shows a hidden bar from the day that a lane becomes free', async () => {
+  const [week] = await layOutMarch([
+    buildAllDayEvent('03-01', '03-07'),
+    buildAllDayEvent('03-01', '03-02'),
+    buildAllDayEvent('03-02', '03-05'),
+  ]);
+
+  expect(week.bars[2]).toMatchObject({
+    lane: 1,
+    firstColumn: 2,
+    lastColumn: 4,
+    continuesBefore: true,
+  });
+});
