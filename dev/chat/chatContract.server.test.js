@@ -82,7 +82,9 @@ describe.each([
 
     expect(Object.keys(message).sort()).toEqual(listSchemaFields('Message'));
     expect(Object.keys(conversation).sort()).toEqual(listSchemaFields('Conversation'));
-    expect(Object.keys(conversation.latestMessage).sort()).toEqual(listSchemaFields('MessagePreview'));
+    expect(Object.keys(conversation.latestMessage).sort()).toEqual(
+      listSchemaFields('MessagePreview'),
+    );
   });
 
   test('pages messages from the newest', async () => {
@@ -91,7 +93,10 @@ describe.each([
     await client.receiveMessage({ text: 'Third' });
 
     const { body: firstPage } = await client.request('GET', `${path}?limit=2`);
-    const { body: lastPage } = await client.request('GET', `${path}?limit=2&before=${firstPage.nextCursor}`);
+    const { body: lastPage } = await client.request(
+      'GET',
+      `${path}?limit=2&before=${firstPage.nextCursor}`,
+    );
 
     expect(firstPage.items).toMatchObject([{ text: 'Third' }, { text: 'Second' }]);
     expect(lastPage).toMatchObject({ items: [{ text: 'First' }], nextCursor: null });

@@ -55,7 +55,12 @@ export function createChatStandIn({ teamId = createId(), senderUid = createId() 
     chat.messages.unshift(message);
     revision += 1;
     const latestMessage = buildPreview(message);
-    Object.assign(chat.conversation, { revision, latestMessage, lastMessageAt: createdAt });
+    Object.assign(chat.conversation, {
+      revision,
+      latestMessage,
+      lastMessageAt: createdAt,
+      updatedAt: createdAt,
+    });
     return message;
   }
 
@@ -68,6 +73,7 @@ export function createChatStandIn({ teamId = createId(), senderUid = createId() 
       waUserId: null,
       displayName: name ?? phone,
       unread: 0,
+      createdAt: new Date().toISOString(),
     };
     chats.set(conversation.id, { conversation, messages: [] });
     return chats.get(conversation.id);

@@ -30,7 +30,12 @@ test.each([
 test.each([
   ['the contact', { displayName: 'marta', waPhone: '+34600000101' }, { name: 'Marta' }, 'Marta'],
   ['the profile', { displayName: 'marta', waPhone: '+34600000101' }, null, 'marta'],
-  ['the number', { displayName: '+34600000101', waPhone: '+34600000101' }, null, '+34 600 00 01 01'],
+  [
+    'the number',
+    { displayName: '+34600000101', waPhone: '+34600000101' },
+    null,
+    '+34 600 00 01 01',
+  ],
 ])('names a conversation after %s', (_source, conversation, contact, expected) => {
   expect(getConversationName(conversation, contact)).toBe(expected);
 });

@@ -38,9 +38,9 @@ export function createHistories(core) {
 
   const getHistory = (id) => queryClient.getQueryData(getQueryKey(id));
 
-  const fetchPage = (id, before) =>
+  const fetchPage = (id, before, limit = PAGE_SIZE) =>
     api.request('GET', '/conversations/{id}/messages', {
-      params: { path: { id }, query: { before, limit: PAGE_SIZE } },
+      params: { path: { id }, query: { before, limit } },
     });
 
   function getQueryOptions(id) {
@@ -96,9 +96,9 @@ export function createHistories(core) {
       await queryClient.prefetchQuery(getQueryOptions(id));
     },
 
-    async loadOlderPage(id) {
+    async loadOlderPage(id, limit) {
       const beforeId = getHistory(id).items.at(-1).id;
-      const page = await fetchPage(id, beforeId);
+      const page = await fetchPage(id, beforeId, limit);
       await updateHistory(id, (history) => appendOlderPage(history, beforeId, page));
     },
   };

@@ -32,7 +32,10 @@ beforeEach(() => {
 test("records mono AAC with the platform's options", async () => {
   await recorder.startRecording();
 
-  const format = Platform.select({ ios: { outputFormat: 'aac ' }, android: { audioEncoder: 'aac' } });
+  const format = Platform.select({
+    ios: { outputFormat: 'aac ' },
+    android: { audioEncoder: 'aac' },
+  });
   expect(AudioModule.AudioRecorder).toHaveBeenCalledWith(
     expect.objectContaining({ extension: '.m4a', numberOfChannels: 1, ...format }),
   );

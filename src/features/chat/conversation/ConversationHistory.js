@@ -11,10 +11,22 @@ import { useSyncState } from '../../../sync/hooks';
 import { AttachToContractSheet } from '../../contracts/AttachToContractSheet';
 import { useCorrespondent } from '../hooks';
 import { MessageList } from './MessageList';
+import { useLinkedMessage } from './useLinkedMessage';
 import { useMessageMenu } from './useMessageMenu';
 import { useMessages } from './useMessages';
 
 const SKELETON_BUBBLES = ['w-3/5', 'w-2/5', 'w-1/2 self-end', 'w-2/3', 'w-2/5 self-end'];
+
+function HistorySkeleton() {
+  const { t } = useTranslation();
+  return (
+    <View accessible aria-label={t('common:loading')} className="flex-1 gap-2 px-4 pt-2">
+      {SKELETON_BUBBLES.map((layout) => (
+        <View key={layout} className={`h-14 rounded-[20px] bg-surface-muted ${layout}`} />
+      ))}
+    </View>
+  );
+}
 
 function EmptyHistory({ conversation, query }) {
   const { t } = useTranslation();
@@ -40,13 +52,7 @@ function EmptyHistory({ conversation, query }) {
       />
     );
   }
-  return (
-    <View accessible aria-label={t('common:loading')} className="gap-2 px-4 pt-2">
-      {SKELETON_BUBBLES.map((layout) => (
-        <View key={layout} className={`h-14 rounded-[20px] bg-surface-muted ${layout}`} />
-      ))}
-    </View>
-  );
+  return <HistorySkeleton />;
 }
 
 function StaleNotice({ query }) {
@@ -65,12 +71,15 @@ function StaleNotice({ query }) {
 }
 
 /** The messages of a conversation, or the reason that there are none to show. */
-export function ConversationHistory({ conversation }) {
-  const { rows, hasOlder, query, olderPage } = useMessages(conversation.id);
+export function ConversationHistory({ conversation, messageId }) {
+  const messages = useMessages(conversation.id);
+  const { rows, hasOlder, query, olderPage } = messages;
+  const linkedMessage = useLinkedMessage(messageId, messages);
   const { client } = useCorrespondent(conversation);
   const [contractFileId, setContractFileId] = useState(null);
   const showMessageMenu = useMessageMenu(setContractFileId);
 
+  if (linkedMessage.isSeeking) return <HistorySkeleton />;
   if (rows.length === 0) {
     return (
       <ScrollView className="flex-1">
@@ -82,9 +91,10 @@ export function ConversationHistory({ conversation }) {
     <>
       <StaleNotice query={query} />
       <MessageList
-        rows={rows}
+        {...linkedMessage}
         hasOlder={hasOlder}
         olderPage={olderPage}
+        highlightedId={messageId}
         onShowMenu={showMessageMenu}
       />
       {contractFileId && (

@@ -15,7 +15,7 @@ import { NotConnectedNotice, WindowClosedNotice } from './ReplyBlockedNotice';
 import { UnknownSenderNotice } from './UnknownSenderNotice';
 import { useReplyTimeLeft } from './useReplyTimeLeft';
 
-function Conversation({ conversation }) {
+function Conversation({ conversation, messageId }) {
   const { id, contactId } = conversation;
   const { chat } = useRuntime();
   const isConnected = useWhatsAppStatus() === 'connected';
@@ -27,7 +27,7 @@ function Conversation({ conversation }) {
     <Screen testID="conversation-screen">
       <ConversationHeader conversation={conversation} timeLeftMs={isConnected ? timeLeftMs : 0} />
       {!contactId && <UnknownSenderNotice conversation={conversation} />}
-      <ConversationHistory conversation={conversation} />
+      <ConversationHistory conversation={conversation} messageId={messageId} />
       {!isConnected && <NotConnectedNotice conversation={conversation} />}
       {isConnected && timeLeftMs === 0 && <WindowClosedNotice conversation={conversation} />}
       <Composer conversationId={id} isDisabled={!isConnected || timeLeftMs === 0} />
@@ -37,8 +37,8 @@ function Conversation({ conversation }) {
 }
 
 export function ConversationScreen() {
-  const { id } = useLocalSearchParams();
+  const { id, messageId } = useLocalSearchParams();
   const conversation = useRecord('conversations', id);
   if (!conversation) return <MissingRecordScreen />;
-  return <Conversation key={id} conversation={conversation} />;
+  return <Conversation key={id} conversation={conversation} messageId={messageId} />;
 }

@@ -60,16 +60,19 @@ function Bubble({ message, onShowMenu }) {
 }
 
 export const MessageRow = memo(function MessageRow(props) {
-  const { message, separatorDate, startsGroup, onShowMenu } = props;
+  const { message, separatorDate, startsGroup, isHighlighted, onShowMenu } = props;
   const hasFailed = message.status === 'failed' || message.mediaState === 'failed';
+  const { alignment } = getBubbleStyle(message);
 
   return (
-    <View
-      className={`px-4 ${getBubbleStyle(message).alignment} ${startsGroup ? 'pt-2.5' : 'pt-1'}`}
-    >
+    <View className={startsGroup ? 'pt-1.5' : 'pt-0'}>
       {separatorDate && <DaySeparator date={separatorDate} />}
-      <Bubble message={message} onShowMenu={onShowMenu} />
-      {hasFailed && <FailureRow message={message} />}
+      <View
+        className={`px-4 py-0.5 ${alignment} ${isHighlighted ? 'bg-accent-container' : 'bg-transparent'}`}
+      >
+        <Bubble message={message} onShowMenu={onShowMenu} />
+        {hasFailed && <FailureRow message={message} />}
+      </View>
     </View>
   );
 });

@@ -7,6 +7,8 @@ import { describeDetailType, describeLatestMessage } from '../conversationText';
 import { getBubbleStyle } from './bubbleStyles';
 import { splitLinks } from './links';
 
+const MAP_URL = 'https://maps.google.com/';
+
 /** The message that this one quotes, reacts to or edits. */
 export function Quotation({ message }) {
   const { t } = useTranslation();
@@ -42,7 +44,9 @@ export function MessageText({ message, onLongPress }) {
         onLongPress={onLongPress}
         className="underline"
       >
-        {partText}
+        {detailType === 'location' && url.startsWith(MAP_URL)
+          ? t('chat:message.openMap')
+          : partText}
       </Text>
     );
   }

@@ -20,7 +20,7 @@ export function useMessages(conversationId) {
     useShallow(({ items }) => items.filter((item) => item.conversationId === conversationId)),
   );
   const olderPage = useMutation({
-    mutationFn: () => histories.loadOlderPage(conversationId),
+    mutationFn: (limit) => histories.loadOlderPage(conversationId, limit),
     networkMode: 'always',
     gcTime: 0,
   });
