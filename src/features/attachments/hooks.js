@@ -55,7 +55,13 @@ export function useAttachmentFile(id, { enabled = true } = {}) {
 
   useEffect(() => {
     if (enabled && isKnown) retry();
-  }, [enabled, isKnown, isOnline, retry]);
+  }, [enabled, isKnown, retry]);
+
+  const isInterrupted = download?.status === 'offline';
+  useEffect(() => {
+    if (!enabled || !isInterrupted) return undefined;
+    return sync.subscribeToCompletion(() => sync.store.getState().isOnline && retry());
+  }, [enabled, isInterrupted, retry, sync]);
 
   if (uri) return { status: 'ready', progress: 1, uri, retry };
   const status = download?.status ?? (isOnline ? 'downloading' : 'offline');
