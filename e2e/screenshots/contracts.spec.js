@@ -11,6 +11,11 @@ function clickButton(page, name) {
   return page.getByRole('button', { name }).last().click();
 }
 
+async function scrollToEnd(page) {
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, 2000);
+}
+
 async function pickPdfFiles(page, translate, names) {
   const buffer = Buffer.from(await buildAgreementPdf({ title: 'Annex', clientName: 'Lumen SA' }));
   const fileChooser = page.waitForEvent('filechooser');
@@ -57,12 +62,14 @@ test('uploads', async ({ page, phone, demoTeam, openApp, translate, capture }) =
   await capture('contract-add-file');
   await pickPdfFiles(page, translate, [LONG_FILE_NAME, 'Annex I.pdf', 'Annex II.pdf']);
   await expect(page.getByRole('progressbar', { name: 'Annex I.pdf' })).toBeVisible();
-  await page.getByText('Annex II.pdf').scrollIntoViewIfNeeded();
+  await expect(page.getByText('Annex II.pdf')).toBeVisible();
+  await scrollToEnd(page);
   await capture('contract-uploads');
 
   await phone.goOffline();
   await page.reload();
-  await page.getByText('Annex II.pdf').scrollIntoViewIfNeeded();
+  await expect(page.getByText('Annex II.pdf')).toBeVisible();
+  await scrollToEnd(page);
   await capture('contract-uploads-offline');
 });
 
@@ -83,9 +90,10 @@ test('first contract', async ({ page, openEmptyTeam, translate, capture }) => {
   await clickButton(page, `${translate('common:fields.client')},`);
   await page.getByRole('searchbox').fill('Asociación de Comerciantes del Casco Antiguo');
   await clickButton(page, 'Asociación');
+  await scrollToEnd(page);
   await clickButton(page, translate('attachments:add'));
   await pickPdfFiles(page, translate, [LONG_FILE_NAME]);
-  await page.getByText(translate('attachments:add')).scrollIntoViewIfNeeded();
+  await scrollToEnd(page);
   await capture('contract-form-files');
 
   await page.getByTestId('submit').click();

@@ -53,7 +53,12 @@ export const ContractCard = memo(function ContractCard({ contract }) {
         <Text variant="caption" color="textMuted" numberOfLines={1} className="shrink">
           {client?.name ?? t('contracts:noClient')}
         </Text>
-        <Text variant="caption" color="textMuted" isTabular>{`\u00a0· ${amount}`}</Text>
+        <Text
+          variant="caption"
+          color="textMuted"
+          isTabular
+          className="shrink-0"
+        >{`\u00a0· ${amount}`}</Text>
       </View>
       <ProgressBar
         percent={getElapsedPercent(contract, today)}

@@ -6,11 +6,12 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { countDaysBetween } from '../../lib/dates';
 import { useFormatters, useToday } from '../../settings/hooks';
-import { useIsUnsynced } from '../../sync/hooks';
+import { useIsUnsynced, useRecord } from '../../sync/hooks';
 import { countDaysLeft, getElapsedPercent } from './contractStatus';
 import { ContractStatusBadge } from './ContractStatusBadge';
 
 const LONG_TITLE_LENGTH = 40;
+const LONG_AMOUNT_LENGTH = 13;
 
 function describeTimeLeft(t, contract, today) {
   const daysToStart = countDaysBetween(today, contract.start);
@@ -41,13 +42,15 @@ export function ContractSummary({ contract }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const today = useToday();
+  const amount = formatMoney(contract.amount, contract.currency);
+  const client = useRecord('clients', contract.clientId);
   const isUnsynced = useIsUnsynced('contracts', contract.id);
 
   return (
     <View>
       <View className="px-1 pb-4">
-        <Text variant="label" color="accentText">
-          {isUnsynced ? t('sync:savedOnPhone') : t('common:recordTypes.contracts')}
+        <Text variant="label" color="accentText" numberOfLines={1}>
+          {client?.name ?? t('common:recordTypes.contracts')}
         </Text>
         <Text
           selectable
@@ -56,6 +59,11 @@ export function ContractSummary({ contract }) {
         >
           {contract.title}
         </Text>
+        {isUnsynced && (
+          <Text variant="caption" color="textMuted">
+            {t('sync:savedOnPhone')}
+          </Text>
+        )}
       </View>
       <Card tone="inverse">
         <View className="flex-row items-center gap-3">
@@ -64,8 +72,14 @@ export function ContractSummary({ contract }) {
           </Text>
           <ContractStatusBadge contract={contract} />
         </View>
-        <Text variant="display" color="onSurfaceInverse" isTabular selectable className="mt-1">
-          {formatMoney(contract.amount, contract.currency)}
+        <Text
+          variant={amount.length > LONG_AMOUNT_LENGTH ? 'heading' : 'display'}
+          color="onSurfaceInverse"
+          isTabular
+          selectable
+          className="mt-1"
+        >
+          {amount}
         </Text>
         <ProgressBar
           percent={getElapsedPercent(contract, today)}

@@ -9,7 +9,7 @@ import { DateField } from '../../components/form/DateField';
 import { FieldLabel } from '../../components/form/FieldLabel';
 import { countWholeMonths, getPeriodEnd } from './contractPeriods';
 
-const MONTH_COUNTS = [3, 6, 12, 24];
+const MONTH_COUNTS = [3, 6, 12];
 
 /** Edits `start` and `end`. In a new contract the end follows the start, until it is picked. */
 export function PeriodFields({ isNew }) {
