@@ -13,7 +13,7 @@ const testServer = {
 const nodeProject = {
   roots,
   testEnvironment: 'node',
-  transformIgnorePatterns: ['/node_modules/(?!uuid/)'],
+  transformIgnorePatterns: ['/node_modules/(?!(numfmt|saxen|uuid)/)'],
 };
 
 function buildPhoneProject(platform) {

@@ -11,7 +11,8 @@ import { uploadAttachment } from '../../dev/testing/uploadAttachment';
 import { test as baseTest, expect } from '../support/fixtures';
 
 const AGREEMENT = { title: 'Design services agreement', clientName: 'Lumen SA' };
-const NOTES = 'Kickoff with Lumen SA\n\n- Logo proposals by Friday\n- Marta sends the product photos';
+const NOTES =
+  'Kickoff with Lumen SA\n\n- Logo proposals by Friday\n- Marta sends the product photos';
 
 const test = baseTest.extend({
   /** `openFile(name, content)` uploads a file to a new team and opens it in the viewer. */

@@ -4,7 +4,10 @@ import { readCsv } from './readCsv';
 function readRows(text) {
   const sheet = readCsv(text);
   return Array.from({ length: sheet.rowCount }, (_, row) =>
-    Array.from({ length: sheet.getCellCount(row) }, (_, column) => sheet.getCell(row, column)?.text),
+    Array.from(
+      { length: sheet.getCellCount(row) },
+      (_, column) => sheet.getCell(row, column)?.text,
+    ),
   );
 }
 

@@ -57,3 +57,8 @@
   margin: 0 !important;
   max-width: 100%;
 }
+
+/* Word's cell margins, for a table whose style has none. */
+:where(.docx-body td) {
+  padding: 0 5px;
+}
