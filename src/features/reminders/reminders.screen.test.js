@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildProject, buildTask } from '../../../dev/testing/buildRecords';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { connectWhatsApp, sendAsCustomer } from '../../../dev/testing/whatsApp';
 import { DAY_MS } from '../../lib/dates';
 
 const QUESTION = 'Want a reminder?';
@@ -78,4 +79,15 @@ test('opens the record of the reminder that launched the app, over Home', async 
   await app.goBack();
 
   expect(app.getPathname()).toBe('/');
+});
+
+test('notifies of a message that a live update brings', async () => {
+  const { services, session } = await renderApp();
+  const number = await connectWhatsApp({ apiUrl: services.apiUrl, token: session.token });
+
+  await act(() => sendAsCustomer(number, { name: 'Marta Gil', text: 'Hola' }));
+
+  await waitFor(() =>
+    expect(services.push.shown).toMatchObject([{ title: 'Marta Gil', body: 'Hola' }]),
+  );
 });
