@@ -33,7 +33,7 @@ export function PhotoContent({ message }) {
   const { t } = useTranslation();
   const colors = useColors();
   const { status, uri } = useAttachmentFile(message.attachmentId);
-  const { muted, inset } = getBubbleStyle(message);
+  const { color, muted, inset } = getBubbleStyle(message);
   const width = useMediaWidth();
   const isSticker = message.detailType === 'sticker';
   // The height is fixed, so that the list does not move when the photo arrives.
@@ -54,7 +54,7 @@ export function PhotoContent({ message }) {
       {(status === 'offline' || status === 'failed') && (
         <>
           <Icon icon={ImageOff} color={muted} size={24} />
-          <Text variant="caption" color={muted} className="px-2 text-center">
+          <Text variant="caption" color={color} className="px-2 text-center">
             {t(
               status === 'offline' ? 'chat:message.needsConnection' : 'chat:message.downloadFailed',
             )}

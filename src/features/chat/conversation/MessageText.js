@@ -12,11 +12,11 @@ const MAP_URL = 'https://maps.google.com/';
 /** The message that this one quotes, reacts to or edits. */
 export function Quotation({ message }) {
   const { t } = useTranslation();
-  const { muted, inset } = getBubbleStyle(message);
+  const { color, inset } = getBubbleStyle(message);
 
   return (
     <View className={`mx-1.5 mt-1.5 rounded-[14px] px-2.5 py-1.5 ${inset}`}>
-      <Text variant="caption" color={muted} numberOfLines={2}>
+      <Text variant="caption" color={color} numberOfLines={2}>
         {describeLatestMessage(message.replyTo, t)}
       </Text>
     </View>
