@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 
 /** A 36-point pill inside a 44-point target. Inside a card, pass `tone="neutral"`. */
 export function Chip({ label, icon, isSelected = false, tone = 'surface', ...props }) {
-  const { background, color } = TONES[isSelected ? 'inverse' : tone];
+  const { background, color } = TONES[isSelected ? 'selected' : tone];
 
   return (
     <Touchable aria-label={label} aria-selected={isSelected} className="max-w-full py-1" {...props}>

@@ -5,6 +5,7 @@ export const TONES = {
   accent: { background: 'bg-accent', color: 'onAccent' },
   accentSoft: { background: 'bg-accent-container', color: 'text' },
   inverse: { background: 'bg-surface-inverse', color: 'onSurfaceInverse' },
+  selected: { background: 'bg-selected', color: 'onSelected' },
   success: { background: 'bg-success-container', color: 'success' },
   warning: { background: 'bg-warning-container', color: 'warning' },
   danger: { background: 'bg-danger-container', color: 'danger' },
