@@ -1,9 +1,9 @@
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileText from 'lucide-react-native/icons/file-text';
+import ListTodo from 'lucide-react-native/icons/list-todo';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -79,7 +79,10 @@ function TaskResult({ result, record: task }) {
     <ResultRow
       result={result}
       leading={
-        <IconCircle icon={isDone ? CircleCheck : Circle} tone={isDone ? 'neutral' : 'accentSoft'} />
+        <IconCircle
+          icon={isDone ? CircleCheck : ListTodo}
+          tone={isDone ? 'neutral' : 'accentSoft'}
+        />
       }
       title={task.title}
       names={[useClientName(project), project?.name]}

@@ -8,7 +8,7 @@ import { SEARCH_FIELDS } from './searchFields';
 
 /**
  * One matching record. `names` are highlighted like the title, and `facts`, which search does not
- * read, follow them. A match in any other field shows on a line of its own.
+ * read, follow them. A match in any other field comes first, so that it is never cut off.
  */
 export function ResultRow({ result, title, names = [], facts = [], trailing, params, leading }) {
   const { type, record, query, onOpen } = result;
@@ -25,10 +25,10 @@ export function ResultRow({ result, title, names = [], facts = [], trailing, par
 
   const subtitle = (
     <>
+      {hiddenMatch && <HighlightedText text={hiddenMatch} query={query} />}
+      {hiddenMatch && (nameText || factText) ? '\n' : ''}
       <HighlightedText text={nameText} query={query} />
       {nameText && factText ? ` · ${factText}` : factText}
-      {hiddenMatch && (nameText || factText) ? '\n' : ''}
-      {hiddenMatch && <HighlightedText text={hiddenMatch} query={query} />}
     </>
   );
 

@@ -38,9 +38,10 @@ export function createLiveSearchIndex(records) {
   }
 
   // The index changes in place, so a new state object is what tells subscribers.
-  records.subscribe(({ changes, isReset }) => {
+  records.subscribe(({ changes, isReset, origin }) => {
     const { index } = store.getState();
-    if (isReset) {
+    // Only a build orders records by recency, so a page of the first download starts another.
+    if (isReset || origin === 'download') {
       clearTimeout(pendingBuild?.timer);
       pendingBuild = null;
       store.setState({ index: null });

@@ -1,5 +1,8 @@
 import { buildClient } from '../../../dev/testing/buildRecords';
-import { createStubbedRuntime } from '../../../dev/testing/createStubbedRuntime';
+import {
+  buildStubbedRuntime,
+  createStubbedRuntime,
+} from '../../../dev/testing/createStubbedRuntime';
 import { createLiveSearchIndex } from './createLiveSearchIndex';
 import { searchRecords } from './searchIndex';
 
@@ -45,6 +48,18 @@ test('drops the built index at sign-out', async () => {
   jest.runAllTimers();
 
   await session.signOut();
+
+  expect(store.getState().index).toBeNull();
+});
+
+test('asks for a new build when the first download arrives after it', async () => {
+  const { records, session, sync, server } = buildStubbedRuntime();
+  await session.signIn({ email: 'ana@example.com', password: 'password' });
+  const { store, build } = createLiveSearchIndex(records);
+  build();
+
+  server.pages.push({ records: { clients: [client] } });
+  await sync.run();
 
   expect(store.getState().index).toBeNull();
 });
