@@ -2,7 +2,7 @@ import { formatPhone, getDigits } from '../../lib/phone';
 import { normalizeText } from '../../lib/text';
 
 const SNIPPET_WORDS_BEFORE = 3;
-const SNIPPET_WORDS_AFTER = 7;
+const SNIPPET_WORDS_AFTER = 10;
 
 /** Sets `marks[index]` for each of `characters` that lies in an occurrence of a needle. */
 function markOccurrences(marks, characters, { needles, foldCharacter }) {
