@@ -9,6 +9,7 @@ const REPLACEMENTS = {
   '\uf076': '❖',
   '\uf0a7': '▪',
   '\uf0a8': '☐',
+  '\uf0b7': '•',
   '\uf0d8': '➢',
   '\uf0e0': '→',
   '\uf0fb': '✗',
@@ -21,7 +22,12 @@ const REPLACEMENTS = {
 export function replaceSymbolCharacters(element) {
   const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
   for (let node = walker.nextNode(); node; node = walker.nextNode()) {
-    const text = node.data.replace(SYMBOL_PATTERN, (symbol) => REPLACEMENTS[symbol] ?? '•');
+    // A style sheet holds only list markers. In text, a guess could change the meaning.
+    const fallback = node.parentNode.tagName === 'STYLE' ? '•' : null;
+    const text = node.data.replace(
+      SYMBOL_PATTERN,
+      (symbol) => REPLACEMENTS[symbol] ?? fallback ?? symbol,
+    );
     if (text !== node.data) node.data = text;
   }
 }

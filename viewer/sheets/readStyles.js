@@ -3,7 +3,12 @@ import { format, getFormatFromId, isDateFormat, isValidFormat } from 'numfmt';
 import { listElements } from './parseXml';
 
 const DAYS_FROM_1900_TO_1904 = 1462;
+const FIRST_CUSTOM_FORMAT_ID = 164;
 const ALIGNMENTS = ['left', 'center', 'right'];
+
+function getBuiltInPattern(formatId, locale) {
+  return formatId < FIRST_CUSTOM_FORMAT_ID ? getFormatFromId(formatId, locale) : 'General';
+}
 
 /** Returns a function that formats a number as the spreadsheet application would in `locale`. */
 function createNumberFormatter(givenPattern, { locale, uses1904Dates }) {
@@ -37,7 +42,7 @@ export function readStyles(xml, options) {
 
   return (cellFormats.length > 0 ? cellFormats : [{}]).map(({ numFmtId, fontId, horizontal }) => ({
     formatNumber: createNumberFormatter(
-      patterns.get(numFmtId) ?? getFormatFromId(Number(numFmtId ?? 0), options.locale),
+      patterns.get(numFmtId) ?? getBuiltInPattern(Number(numFmtId), options.locale),
       options,
     ),
     isBold: Boolean(fonts[fontId]?.b),
