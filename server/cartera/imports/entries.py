@@ -8,14 +8,14 @@ from uuid import UUID
 
 from cartera import limits
 from cartera.imports.headers import is_mobile_header, recognize_header
-from cartera.imports.layout import EMPTY_VALUES, SAMPLE_MAX_LENGTH, Layout
+from cartera.imports.layout import SAMPLE_MAX_LENGTH, Layout
 from cartera.imports.readers.rows import Row
 from cartera.imports.schemas import SkipCause, SkippedRow
 from cartera.imports.text import clean_text, collapse_whitespace, fold_text
-from cartera.imports.values import VALUE_SEPARATOR, split_emails, split_phones
+from cartera.imports.values import VALUE_SEPARATOR, is_placeholder, split_emails, split_phones
 
 TOTAL_LABEL = re.compile(r"(grand )?total(es|s)?( general| de clientes| clients)?:?( [0-9]+)?")
-NAME_FIELDS = ("clientName", "company", "name", "firstName", "lastName", "role")
+NAME_FIELDS = ("clientName", "company", "name", "firstName", "middleName", "lastName", "role")
 
 
 @dataclass(slots=True)
@@ -46,11 +46,11 @@ def skip_row(row: Row, cause: SkipCause) -> SkippedRow:
 def build_person_name(values: dict[str, list[str]]) -> str:
     """Join the parts of a name, except those that a column with the full name has already."""
     full_name = "".join(values["name"])
-    first_names, last_names = (
+    first_names, middle_names, last_names = (
         [part for part in values[field] if part.casefold() not in full_name.casefold()]
-        for field in ("firstName", "lastName")
+        for field in ("firstName", "middleName", "lastName")
     )
-    return " ".join(filter(None, [*first_names, full_name, *last_names]))
+    return " ".join(filter(None, [*first_names, full_name, *middle_names, *last_names]))
 
 
 class EntryReader:
@@ -72,7 +72,7 @@ class EntryReader:
         values: dict[str, list[str]] = defaultdict(list)
         for column in self.columns:
             cell = row.cells[column.index] if column.index < len(row.cells) else ""
-            if not cell or (cell.strip() in EMPTY_VALUES and not self.layout.is_export):
+            if not cell or (not self.layout.is_export and is_placeholder(cell)):
                 continue
             field = column.field
             if self.layout.is_export:

@@ -22,8 +22,9 @@ PATTERNS: list[tuple[ImportField, str]] = [
         r"|file as|.*(yomi|phonetic).*|initials|iniciales|gender|priority|private|sensitivity"
         r"|genero|prioridad|privado|confidencialidad|caracter",
     ),
-    ("firstName", r"(contact )?(first|given|middle|additional) ?name|(primer|segundo) nombre"),
-    ("firstName", r"first|forename|nombre de pila|nombres"),
+    ("firstName", r"(contact )?(first|given) ?name|first|forename"),
+    ("firstName", r"primer nombre|nombre de pila|nombres"),
+    ("middleName", r"(middle|additional) ?name|segundo nombre"),
     ("lastName", r"(contact )?(last|family) ?name|last|surnames?"),
     ("lastName", r"((primer|segundo|\d\w*) )?apellidos?( (paterno|materno|\d))?"),
     ("clientName", r"(client|customer)s?( ?name)?|(nombre (del? )?)?clientes?"),
@@ -73,8 +74,7 @@ def recognize_headers(headers: dict[int, str]) -> dict[int, ImportField | None]:
     for index, field in fields.items():
         folded_header = fold_header(headers[index])
         if field == "name" and folded_header in PLAIN_NAME_HEADERS:
-            # Google's "Name" is the full one, and Outlook's "Nombre" precedes "Segundo nombre".
-            if "lastName" in found and (folded_header == "nombre" or "firstName" not in found):
+            if "lastName" in found and "firstName" not in found:
                 fields[index] = "firstName"
             elif found.count("name") > 1 and "clientName" not in found:
                 # Beside "Contact", a plain "Name" is the client's.

@@ -10,14 +10,12 @@ from cartera.imports.headers import count_recognized_headers, recognize_headers
 from cartera.imports.readers.rows import HEADER_SEARCH_ROW_COUNT, Row, Sheet
 from cartera.imports.schemas import ImportColumn, ImportField, ImportOptions
 from cartera.imports.text import clean_text, collapse_whitespace
-from cartera.imports.values import VALUE_SEPARATOR, is_email, resembles_phone
+from cartera.imports.values import VALUE_SEPARATOR, is_email, is_placeholder, resembles_phone
 
 SAMPLE_COUNT = 3
 SAMPLE_MAX_LENGTH = 80
 INFERENCE_VALUE_COUNT = 50
 NAME_FIELDS = {"name", "firstName", "lastName", "company", "clientName"}
-# Outlook writes these for a date or a choice that is not set.
-EMPTY_VALUES = {"", "0/0/00", "0/0/0000", "00/00/00"}
 
 # Cartera's own files. Their `name` differs in meaning, and their ids identify the records.
 EXPORT_LAYOUTS: list[dict[str, ImportField]] = [
@@ -84,15 +82,15 @@ def split_header(rows: list[Row], has_header: bool | None) -> tuple[Row | None, 
     return None, rows[index:]
 
 
-def collect_values(rows: Sequence[Row]) -> dict[int, list[str]]:
+def collect_values(rows: Sequence[Row], *, is_export: bool) -> dict[int, list[str]]:
     """Return the first values of each column that has any."""
     values_by_index: dict[int, list[str]] = {}
     for row in rows:
         for index, cell in enumerate(row.cells):
-            if cell and cell.strip() not in EMPTY_VALUES:
-                values = values_by_index.setdefault(index, [])
-                if len(values) < INFERENCE_VALUE_COUNT:
-                    values.append(clean_text(cell))
+            if not cell or len(values_by_index.get(index, ())) >= INFERENCE_VALUE_COUNT:
+                continue
+            if is_export or not is_placeholder(cell):
+                values_by_index.setdefault(index, []).append(clean_text(cell))
     return dict(sorted(values_by_index.items()))
 
 
@@ -133,14 +131,14 @@ def detect_layout(sheet: Sheet, options: ImportOptions) -> Layout:
         index: collapse_whitespace(clean_text(cell))[:SAMPLE_MAX_LENGTH]
         for index, cell in enumerate(header_cells)
     }
-    values_by_index = collect_values(rows)
+    export_fields = find_export_fields(headers)
+    values_by_index = collect_values(rows, is_export=export_fields is not None)
     column_mapping = options.parse_column_mapping()
     if any(index not in values_by_index and index not in headers for index in column_mapping):
         raise ValidationFailedError(
             "columnMapping names a column that the file lacks.", {"columnMapping": "not_found"}
         )
 
-    export_fields = find_export_fields(headers)
     fields = recognize_headers(headers) | (export_fields or {})
     columns = []
     for index, values in values_by_index.items():

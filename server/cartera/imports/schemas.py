@@ -9,6 +9,7 @@ from cartera.schemas import ApiModel, BlankAsNone
 ImportField = Literal[
     "name",
     "firstName",
+    "middleName",
     "lastName",
     "company",
     "clientName",

@@ -21,6 +21,12 @@ E164_LENGTHS = range(8, 17)
 EMAIL = re.compile(EMAIL_PATTERN)
 EMAIL_SEPARATOR = re.compile(r"[\s,;<>]+|mailto:|:::", re.IGNORECASE)
 DATE = re.compile(r"[0-9]{4}([-/.])[0-9]{1,2}\1[0-9]{1,2}|[0-9]{1,2}([-/.])[0-9]{1,2}\2[0-9]{2,4}")
+# What stands for "no value". Outlook writes 0/0/00 for a date that is not set.
+PLACEHOLDER = re.compile(r"[-–—_.?*`]*|#?n/[ad]|null|0+/0+/0+", re.IGNORECASE)
+
+
+def is_placeholder(cell: str) -> bool:
+    return PLACEHOLDER.fullmatch(cell.strip()) is not None
 
 
 def get_digits(text: str) -> str:
@@ -56,7 +62,7 @@ def normalize_phone(text: str, region: str | None) -> str | None:
 def split_phones(cell: str, region: str | None) -> list[str]:
     """Return each number of `cell` as E.164, or as the text that cannot be normalized."""
     phones: list[str] = []
-    for text in cell.split(VALUE_SEPARATOR):
+    for text in cell.split(VALUE_SEPARATOR, maxsplit=10):
         parts = [part for part in PHONE_SEPARATOR.split(text, maxsplit=5) if part.strip()]
         part_phones = [normalize_phone(part, region) for part in parts] if len(parts) > 1 else []
         if part_phones and all(part_phones):

@@ -46,8 +46,9 @@ async def test_same_people_from_another_address_book_add_nothing(owner_api):
     assert clients == EXPECTED_CLIENTS
 
 
-async def test_quoted_printable_character_is_joined_across_lines(owner_api):
-    card = build_card("FN;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:=49=6E=C3=", "=A9=73")
+@pytest.mark.parametrize("padding", ["", "  "])
+async def test_quoted_printable_character_is_joined_across_lines(owner_api, padding):
+    card = build_card(f"FN;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:=49=6E=C3={padding}", "=A9=73")
 
     assert await import_clients(owner_api, card) == [{"name": "Inés"}]
 

@@ -34,6 +34,8 @@ VARIATIONS = {
     "title that is a header word": "Clientes,,\n" + build_csv(),
     "empty rows": build_csv([[], HEADER, [], INES, ["", " ", ""], OSCAR, []]),
     "empty first column": build_csv([["", *row] for row in (HEADER, INES, OSCAR)]),
+    "stray NUL": build_csv().replace("Peña", "Pe\x00ña"),
+    "placeholders": build_csv([[*HEADER, "Empresa"], [*INES, "-"], [*OSCAR[:2], "N/A", "-"]]),
     "repeated header": build_csv([HEADER, INES, HEADER, OSCAR]),
     "total row": build_csv([HEADER, INES, OSCAR, ["Total", "2"]]),
     "English upper-case headers": build_csv([["NAME", "PHONE_NUMBER", "E-MAIL"], INES, OSCAR]),

@@ -26,6 +26,12 @@ async def test_name_beside_a_contact_column_is_the_client(owner_api):
     assert clients == [{"name": "Faro", "contacts": [{"name": "Ana"}]}]
 
 
+async def test_name_parts_are_joined_whatever_the_column_order(owner_api):
+    clients = await import_clients(owner_api, "Last Name,Middle Name,First Name\nPeña,María,Inés")
+
+    assert clients == [{"name": "Inés María Peña"}]
+
+
 async def test_unrecognized_column_goes_to_notes(owner_api):
     [client] = await import_clients(owner_api, "name,CIF,notes\nFaro,B123,Paga tarde")
 

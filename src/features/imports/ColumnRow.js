@@ -9,6 +9,7 @@ import { ListRow } from '../../components/ListRow';
 const FIELDS = {
   name: { label: 'common:fields.name', hint: 'imports:fields.nameHint' },
   firstName: { label: 'imports:fields.firstName' },
+  middleName: { label: 'imports:fields.middleName' },
   lastName: { label: 'imports:fields.lastName' },
   company: { label: 'common:fields.company', hint: 'imports:fields.companyHint' },
   clientName: { label: 'common:fields.client', hint: 'imports:fields.clientHint' },

@@ -32,6 +32,8 @@ COLUMNS_BY_PROPERTY = {
 READ_PROPERTY = re.compile(
     rf"(?:[\w-]{{1,40}}\.)?(?:{'|'.join(COLUMNS_BY_PROPERTY)}|N)[;:]", re.IGNORECASE
 )
+# Quoted-printable allows white space after the "=" that continues a line, and vobject does not.
+PADDED_SOFT_BREAK = re.compile(r"=[ \t]+\n")
 ESCAPED_CHARACTERS = '\\;,:nN"'
 NAME_COMPONENT_ORDER = (1, 2, 0)
 
@@ -40,7 +42,7 @@ def parse_properties(card: str) -> dict[str, list[list[str]]]:
     """Return the values of each property, split into their components."""
     properties: dict[str, list[list[str]]] = defaultdict(list)
     has_mobile = False
-    for text, line_number in getLogicalLines(io.StringIO(card, newline=None)):
+    for text, line_number in getLogicalLines(io.StringIO(PADDED_SOFT_BREAK.sub("=\n", card))):
         if not READ_PROPERTY.match(text):
             continue
         # vobject's complete parser rejects a card for one irregular property, and is far slower.
