@@ -100,7 +100,8 @@ class ImportPlan:
             if value != getattr(record, field):
                 setattr(record, field, value)
                 record.changes[field] = value
-        self.directory.index_record(record)
+        if record.id not in self.directory.records_by_id or changes.keys() - {"notes"}:
+            self.directory.index_record(record)
 
     def apply_entry(self, entry: Entry) -> SkipCause | None:
         values = list_storable_values(entry)
