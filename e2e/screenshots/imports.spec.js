@@ -3,13 +3,13 @@ import { expect, test } from '../support/fixtures';
 const CLIENTS_CSV = `Clientes 2027
 
 Nombre;Apellidos;Empresa;Teléfono móvil;Correo electrónico;Ciudad
-Inés;Peña;Faro Editorial;600 111 222;ines@faro.example;Madrid
-Óscar;Muñoz;Faro Editorial;600 111 333;oscar@faro.example;Madrid
-Lucía;Serrano;;611 222 333;lucia@example.com;Sevilla
-Pau;Ferrer;Lumen SA;622 333 444;pau@lumen.example;Valencia
-;;;633 444 555;;Bilbao
-Lucía;Serrano;;611222333;;Sevilla
-;;Asociación de Comerciantes del Casco Antiguo de Valladolid;983 000 111;;Valladolid
+Inés;Peña;Faro Editorial;+34 600 111 222;ines@faro.example;Madrid
+Óscar;Muñoz;Faro Editorial;+34 600 111 333;oscar@faro.example;Madrid
+Lucía;Serrano;;+34 611 222 333;lucia@example.com;Sevilla
+Pau;Ferrer;Lumen SA;+34 622 333 444;pau@lumen.example;Valencia
+;;;+34 633 444 555;;Bilbao
+Lucía;Serrano;;+34 611222333;;Sevilla
+;;Asociación de Comerciantes del Casco Antiguo de Valladolid;+34 983 000 111;;Valladolid
 `;
 
 async function pickFile(page, label, name, content) {

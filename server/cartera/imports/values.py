@@ -1,12 +1,15 @@
 """Reads phone numbers and email addresses as people type them."""
 
 import re
+from collections.abc import Callable
 from contextlib import suppress
 
 import phonenumbers
 
 from cartera import limits
 from cartera.schemas import EMAIL_PATTERN
+
+PhoneCheck = Callable[[phonenumbers.PhoneNumber], bool]
 
 # Google Contacts joins a cell's values with it.
 VALUE_SEPARATOR = " ::: "
@@ -33,16 +36,18 @@ def get_digits(text: str) -> str:
     return re.sub(r"[^0-9]", "", text)
 
 
-def parse_phone(text: str, region: str | None, *, require_assigned: bool = False) -> str | None:
+def parse_phone(text: str, region: str | None, is_accepted: PhoneCheck) -> str | None:
     with suppress(phonenumbers.NumberParseException):
         number = phonenumbers.parse(text, region)
-        possibility = phonenumbers.is_possible_number_with_reason(number)
-        if possibility == phonenumbers.ValidationResult.IS_POSSIBLE and (
-            not require_assigned or phonenumbers.is_valid_number(number)
-        ):
-            phone = phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
-            return phone if len(phone) in E164_LENGTHS else None
+        phone = phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+        if len(phone) in E164_LENGTHS and is_accepted(number):
+            return phone
     return None
+
+
+def has_full_length(number: phonenumbers.PhoneNumber) -> bool:
+    possibility = phonenumbers.is_possible_number_with_reason(number)
+    return possibility == phonenumbers.ValidationResult.IS_POSSIBLE
 
 
 def normalize_phone(text: str, region: str | None) -> str | None:
@@ -52,10 +57,15 @@ def normalize_phone(text: str, region: str | None) -> str | None:
         text = get_digits(match[1])
     if not PHONE_TEXT.fullmatch(text):
         return None
-    phone = parse_phone(INTERNATIONAL_PREFIX.sub("+", text), region)
+    if INTERNATIONAL_PREFIX.match(text) and (
+        phone := parse_phone(INTERNATIONAL_PREFIX.sub("+", text), None, has_full_length)
+    ):
+        return phone
+    # The country is a guess from here on, so only a number that it has assigned confirms it.
+    phone = parse_phone(text, region, phonenumbers.is_valid_number)
     if phone is None and len(get_digits(text)) >= INTERNATIONAL_MIN_DIGITS:
         # A spreadsheet drops the plus sign of a number.
-        return parse_phone(f"+{text}", None, require_assigned=True)
+        return parse_phone(f"+{text}", None, phonenumbers.is_valid_number)
     return phone
 
 

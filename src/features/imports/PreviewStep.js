@@ -40,12 +40,17 @@ function buildSections(preview, columnMapping, t) {
   ].filter(({ items }) => items.length > 0);
 }
 
+function getConfirmLabel({ createdCount, updatedCount }, t) {
+  if (createdCount > 0) return t('imports:preview.confirm', { count: createdCount });
+  if (updatedCount > 0) return t('imports:preview.update', { count: updatedCount });
+  return t('imports:preview.nothingNew');
+}
+
 function ConfirmFooter({ clientImport }) {
   const { t } = useTranslation();
   const { preview, activity, error, confirmImport, reloadPreview } = clientImport;
-  const { createdCount, updatedCount } = preview;
   const failure = error && describeImportError(error, t);
-  const count = createdCount + updatedCount;
+  const hasChanges = preview.createdCount + preview.updatedCount > 0;
 
   return (
     <StepFooter>
@@ -59,11 +64,9 @@ function ConfirmFooter({ clientImport }) {
       )}
       <Button
         testID="submit"
-        label={
-          count > 0 ? t('imports:preview.confirm', { count }) : t('imports:preview.nothingNew')
-        }
+        label={getConfirmLabel(preview, t)}
         isLoading={activity === 'importing'}
-        disabled={count === 0 || activity === 'previewing' || Boolean(error)}
+        disabled={!hasChanges || activity === 'previewing' || Boolean(error)}
         onPress={confirmImport}
       />
     </StepFooter>
