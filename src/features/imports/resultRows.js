@@ -64,6 +64,7 @@ export function ClientPreviewRow({ client }) {
   const { name, phone, email, contacts, contactCount, isNew } = client;
   const hiddenCount = contactCount - contacts.length;
   const lines = [
+    !isNew && t('imports:preview.existing'),
     joinDetails(formatPhone(phone), email),
     ...contacts.map((contact) =>
       joinDetails(contact.name, formatPhone(contact.phone) || contact.email),
@@ -78,7 +79,6 @@ export function ClientPreviewRow({ client }) {
       titleLineCount={1}
       subtitle={lines.filter(Boolean).join('\n')}
       lineCount={8}
-      trailing={!isNew && <Badge label={t('imports:preview.existing')} />}
     />
   );
 }
