@@ -37,7 +37,7 @@ test('scrolls the list of a weekly event into later years', async ({
   const { token } = await openEmptyTeam('/agenda');
   await putRecords({ apiUrl, token }, { events: [buildEvent({ repeatWeekdays: [3] })] });
   await page.getByRole('button', { name: 'Show as a list' }).click();
-  await page.getByText('Kickoff meeting').first().hover();
+  await page.getByTestId('coming-days').getByText('Kickoff meeting').first().hover();
 
   await expect(async () => {
     await page.mouse.wheel(0, 1500);

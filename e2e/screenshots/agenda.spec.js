@@ -68,7 +68,7 @@ function buildBusyRecords() {
 
 test('month and list', async ({ page, openApp, translate, capture }) => {
   await openApp('/agenda');
-  await expect(page.getByText('Brand review')).toBeVisible();
+  await expect(page.getByTestId('agenda-screen').getByText('Brand review')).toBeVisible();
   await capture('agenda');
 
   await clickButton(page, translate('common:dates.chooseMonth'));
@@ -76,7 +76,7 @@ test('month and list', async ({ page, openApp, translate, capture }) => {
   await page.keyboard.press('Escape');
 
   await clickButton(page, translate('agenda:showList'));
-  await expect(page.getByText('Menu tasting')).toBeVisible();
+  await expect(page.getByTestId('agenda-screen').getByText('Menu tasting')).toBeVisible();
   await capture('agenda-list');
 });
 
@@ -112,11 +112,11 @@ test('busy six-week month with overlapping events', async ({
 
 test('event detail', async ({ page, demoTeam, openApp, capture }) => {
   await openApp(`/events/${findEvent(demoTeam, 'Brand review').id}`);
-  await expect(page.getByText('Lumen SA')).toBeVisible();
+  await expect(page.getByTestId('event-detail').getByText('Lumen SA')).toBeVisible();
   await capture('event-detail');
 
   await page.goto(`/events/${findEvent(demoTeam, 'Catalogue shoot').id}`);
-  await expect(page.getByText('Álamo Viajes').first()).toBeVisible();
+  await expect(page.getByTestId('event-detail').getByText('Álamo Viajes')).toBeVisible();
   await capture('event-detail-multi-day');
 });
 

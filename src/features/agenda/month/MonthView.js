@@ -70,7 +70,7 @@ export function MonthView({ selectedDate, memberUid, onSelectDate, onPage }) {
       sections={useDaySections(days)}
       renderRow={renderAgendaRow}
       header={
-        <View className="overflow-hidden rounded-card bg-surface pb-1.5 pt-3">
+        <View className="overflow-hidden rounded-card bg-surface py-3">
           <WeekdayNames />
           <MonthPager month={getMonth(selectedDate)} renderMonth={renderMonth} onPage={onPage} />
         </View>
