@@ -27,6 +27,9 @@ test('pages the month by swipe', async ({ page, openEmptyTeam }) => {
   await swipeMonth(page, 220);
   await expect(getMonthButton(page, 'March 2027')).toBeVisible();
   await expect(page.getByTestId('day-2027-03-15')).toBeInViewport({ ratio: 1 });
+
+  await page.getByTestId('day-2027-03-15').click();
+  await expect(page.getByRole('heading', { name: /15 March/ })).toBeVisible();
 });
 
 test('scrolls the list of a weekly event into later years', async ({

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState } from 'react';
+import { useImperativeHandle, useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -20,6 +20,13 @@ const NEIGHBOR_STYLE = { position: 'absolute', top: 0, left: 0, right: 0 };
 
 const toPageIndex = (month) => Number(month.slice(0, 4)) * 12 + Number(month.slice(5));
 
+function slideTo(pageIndex, setIsSwiping) {
+  'worklet';
+  return withTiming(pageIndex, SLIDE, (isFinished) => {
+    if (isFinished) scheduleOnRN(setIsSwiping, false);
+  });
+}
+
 function Page({ index, position, width, isCurrent, children }) {
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: (index - position.get()) * width }],
@@ -32,8 +39,11 @@ function Page({ index, position, width, isCurrent, children }) {
   );
 }
 
-/** Shows `renderMonth(month)`, and calls `onPage(-1 or 1)` after a swipe. */
-export function MonthPager({ month, renderMonth, onPage }) {
+/**
+ * Shows `renderMonth(month)`, and calls `onPage(-1 or 1)` after a swipe. `isSwipingRef` is true from
+ * the start of a swipe until the page settles.
+ */
+export function MonthPager({ month, renderMonth, onPage, isSwipingRef }) {
   const pageIndex = toPageIndex(month);
   const position = useSharedValue(pageIndex);
   const targetIndex = useSharedValue(pageIndex);
@@ -41,12 +51,14 @@ export function MonthPager({ month, renderMonth, onPage }) {
   // The neighbors are mounted only during a swipe, so an edit recomputes one month and not three.
   const [isSwiping, setIsSwiping] = useState(false);
 
+  useImperativeHandle(isSwipingRef, () => isSwiping, [isSwiping]);
+
   useLayoutEffect(() => {
     const direction = Math.sign(pageIndex - targetIndex.get());
     if (direction === 0) return;
     targetIndex.set(pageIndex);
     const entrance = withTiming(pageIndex - direction * ENTRANCE_FRACTION, { duration: 0 });
-    position.set(withSequence(entrance, withTiming(pageIndex, SLIDE)));
+    position.set(withSequence(entrance, slideTo(pageIndex, setIsSwiping)));
   }, [pageIndex, position, targetIndex]);
 
   const swipe = Gesture.Pan()
@@ -59,11 +71,7 @@ export function MonthPager({ month, renderMonth, onPage }) {
       const travel = -(translationX + velocityX * MOMENTUM_SECONDS) / width;
       const step = isCompleted && Math.abs(travel) > PAGE_CHANGE_FRACTION ? Math.sign(travel) : 0;
       targetIndex.set(targetIndex.get() + step);
-      position.set(
-        withTiming(targetIndex.get(), SLIDE, (isFinished) => {
-          if (isFinished) scheduleOnRN(setIsSwiping, false);
-        }),
-      );
+      position.set(slideTo(targetIndex.get(), setIsSwiping));
       if (step !== 0) scheduleOnRN(onPage, step);
     });
 

@@ -1,4 +1,5 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -55,12 +56,19 @@ export function MonthView({ selectedDate, memberUid, onSelectDate, onPage }) {
     [selectedDate, timeZone, memberUid],
   );
 
+  // A day moves with the pointer during a swipe, so releasing it would count as a press.
+  const isSwipingRef = useRef(false);
+  const selectDay = useCallback(
+    (date) => !isSwipingRef.current && onSelectDate(date),
+    [onSelectDate],
+  );
+
   const renderMonth = (month) => (
     <MonthGrid
       month={month}
       memberUid={memberUid}
       selectedDate={selectedDate}
-      onSelectDate={onSelectDate}
+      onSelectDate={selectDay}
     />
   );
 
@@ -72,7 +80,12 @@ export function MonthView({ selectedDate, memberUid, onSelectDate, onPage }) {
       header={
         <View className="overflow-hidden rounded-card bg-surface py-3">
           <WeekdayNames />
-          <MonthPager month={getMonth(selectedDate)} renderMonth={renderMonth} onPage={onPage} />
+          <MonthPager
+            month={getMonth(selectedDate)}
+            renderMonth={renderMonth}
+            onPage={onPage}
+            isSwipingRef={isSwipingRef}
+          />
         </View>
       }
       empty={
