@@ -27,7 +27,14 @@ export function StatusCard({ team }) {
           <Badge tone="success" icon={Check} label={t('whatsapp:status.connected')} />
         )}
       </View>
-      <Text variant="title" color="onSurfaceInverse" isTabular className="mt-4">
+      <Text
+        variant="title"
+        color="onSurfaceInverse"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="mt-4"
+        style={{ letterSpacing: 0 }}
+      >
         {formatPhone(team.whatsappPhone)}
       </Text>
       <Text color="onSurfaceInverse" className="mb-4 mt-1">

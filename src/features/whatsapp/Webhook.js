@@ -28,7 +28,7 @@ function CopyRow({ label, copyLabel, value }) {
         <Text variant="caption" color="textMuted">
           {label}
         </Text>
-        <Text weight="semibold" numberOfLines={1} ellipsizeMode="middle">
+        <Text weight="semibold" selectable>
           {value}
         </Text>
       </View>
