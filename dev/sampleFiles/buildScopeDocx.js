@@ -25,7 +25,7 @@ function buildTable(rows) {
     return `<w:tr><w:tc>${paragraphs.join('</w:tc><w:tc>')}</w:tc></w:tr>`;
   });
   const grid = '<w:gridCol w:w="3000"/>'.repeat(rows[0].length);
-  return `<w:tbl><w:tblPr><w:tblW w:w="5000" w:type="pct"/><w:tblBorders>${borders.join('')}</w:tblBorders></w:tblPr><w:tblGrid>${grid}</w:tblGrid>${tableRows.join('')}</w:tbl>`;
+  return `<w:tbl><w:tblPr><w:tblW w:w="5000" w:type="pct"/><w:tblBorders>${borders.join('')}</w:tblBorders><w:tblCellMar><w:left w:w="108" w:type="dxa"/><w:right w:w="108" w:type="dxa"/></w:tblCellMar></w:tblPr><w:tblGrid>${grid}</w:tblGrid>${tableRows.join('')}</w:tbl>`;
 }
 
 /** Returns the bytes of a Word document with headings and a table. */

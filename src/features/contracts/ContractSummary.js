@@ -24,6 +24,7 @@ function describeTimeLeft(t, contract, today) {
 
 function PeriodBoundary({ label, date, className = '' }) {
   const { formatDate } = useFormatters();
+  const today = useToday();
 
   return (
     <View className="flex-1">
@@ -31,7 +32,7 @@ function PeriodBoundary({ label, date, className = '' }) {
         {label}
       </Text>
       <Text weight="semibold" color="onSurfaceInverse" className={className}>
-        {formatDate(date, 'full')}
+        {formatDate(date, 'short', today)}
       </Text>
     </View>
   );

@@ -21,10 +21,7 @@ export function PeriodFields({ isNew }) {
 
   const lengthOptions = MONTH_COUNTS.map((count) => ({
     value: count,
-    label:
-      count % 12 === 0
-        ? t('contracts:form.years', { count: count / 12 })
-        : t('contracts:form.months', { count }),
+    label: count === 12 ? t('contracts:form.oneYear') : t('contracts:form.months', { count }),
   }));
 
   function setPeriod(period) {
