@@ -61,28 +61,30 @@ export function scanEntries(searchIndex, word) {
   return ranks;
 }
 
-/** Returns `rankEntry(entry)`, the rank of `word` in one entry, for a few candidates. */
+/**
+ * Returns `rankEntry(entry)`, the rank of `word` in one candidate. It reads the ancestors only when
+ * the entry's own text lacks the word.
+ */
 export function createEntryRanker({ entries }, word) {
   // Zero stands for an ancestor that has not been ranked yet.
   const sharedRanks = new Uint16Array(entries.length);
 
-  function rankOwnText(entry) {
-    const offset = entry.text.indexOf(word);
-    return offset < 0 ? NO_MATCH : rankOccurrence(entry, offset, offset && entry.text[offset - 1]);
-  }
-
   function rankAncestor(entry) {
-    if (entry === null) return NO_MATCH;
-    return (sharedRanks[entry.index] ||= Math.min(
-      entry.sharesTitle ? getSharedRank(rankOwnText(entry)) : NO_MATCH,
-      rankAncestor(entry.parent),
-    ));
+    const sharedRank = entry.sharesTitle ? getSharedRank(rankEntry(entry)) : NO_MATCH;
+    return Math.min(sharedRank, rankParent(entry));
   }
 
-  return function rankEntry(entry) {
-    const ownRank = rankOwnText(entry);
-    if (ownRank <= ANCESTOR_WORD) return ownRank;
-    const ancestorRank = rankAncestor(entry.parent);
-    return ancestorRank < ownRank ? ancestorRank : ownRank;
-  };
+  function rankParent({ parent }) {
+    return parent === null ? NO_MATCH : (sharedRanks[parent.index] ||= rankAncestor(parent));
+  }
+
+  function rankEntry(entry) {
+    const { text } = entry;
+    const offset = text.indexOf(word);
+    return offset < 0
+      ? rankParent(entry)
+      : rankOccurrence(entry, offset, offset && text[offset - 1]);
+  }
+
+  return rankEntry;
 }
