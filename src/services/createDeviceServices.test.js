@@ -19,6 +19,7 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({}));
 jest.mock('expo-video', () => ({}));
 jest.mock('react-native-webview', () => ({}));
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-linking', () => ({ openURL: jest.fn(), openSettings: jest.fn() }));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 jest.mock('expo-haptics', () => ({

@@ -30,7 +30,7 @@ export const MessageResult = memo(function MessageResult({ message, query, onOpe
 
   function handlePress() {
     onOpen();
-    openRecord('conversations', message.conversationId);
+    openRecord('conversations', message.conversationId, { messageId: message.id });
   }
 
   return (

@@ -6,7 +6,7 @@ import { createPushService } from './createPushService';
 
 jest.mock('expo-constants', () => ({ expoConfig: { android: { package: 'app.cartera' } } }));
 jest.mock('expo-intent-launcher', () => ({
-  ...jest.requireActual('expo-intent-launcher'),
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
   startActivityAsync: jest.fn(),
 }));
 jest.mock('expo-notifications', () => ({
