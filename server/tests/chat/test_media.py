@@ -196,3 +196,15 @@ async def test_file_outside_whatsapps_limits_is_refused(chat, kind, build_conten
     response = await post_file(chat, kind, build_content())
 
     assert get_error(response)[:2] == (422, code)
+
+
+async def test_h264_video_goes_out(chat):
+    buffer = BytesIO()
+    with av.open(buffer, "w", "mp4") as container:
+        stream = container.add_stream("libx264", rate=5, width=32, height=32)
+        frame = av.VideoFrame.from_image(Image.new("RGB", (32, 32)))
+        container.mux(stream.encode(frame) + stream.encode(None))
+
+    _, media = await send_file(chat, "video", buffer.getvalue())
+
+    assert (media.mime, media.content) == ("video/mp4", buffer.getvalue())

@@ -9,6 +9,7 @@ from cartera.chat.models import conversations
 from cartera.chat.sending import MAX_ATTEMPT_COUNT, send_pending_messages
 from cartera.whatsapp import client
 from tests.support.api import generate_id, get_error
+from tests.support.servers import wait_until
 from tests.support.whatsapp import CUSTOMER_PHONE, get_past_time
 
 
@@ -180,3 +181,14 @@ async def test_retry_outside_the_window_is_refused(chat, context):
         )
 
     assert get_error(await chat.retry_last_message()) == (409, "window_closed", None)
+
+
+async def test_window_that_only_whatsapp_sees_as_closed_fails_the_message(chat):
+    chat.number.last_incoming_times[CUSTOMER_PHONE] = get_past_time(hours=25).timestamp()
+
+    await chat.send()
+
+    async def has_failed():
+        return await chat.get_last_outcome() == ("failed", "window_closed")
+
+    await wait_until(has_failed)
