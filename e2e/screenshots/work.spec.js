@@ -24,7 +24,7 @@ test('project detail', async ({ page, demoTeam, openApp, translate, capture }) =
   await expect(page.getByText(translate('common:actions.undo'))).toBeVisible();
   await capture('project-undo');
 
-  await page.getByText('Send final logo files').click();
+  await page.getByRole('button', { name: 'Send final logo files' }).click();
   await expect(page.getByTestId('title')).toBeVisible();
   await capture('task-form');
 });
