@@ -12,6 +12,8 @@ from pydantic import BaseModel, Field
 from sqlalchemy import exc as sqlalchemy_errors
 from starlette.exceptions import HTTPException as StarletteHTTPException
 
+from cartera.logs import describe_exception
+
 logger = logging.getLogger(__name__)
 
 FIELD_CODES_BY_PYDANTIC_TYPE = {
@@ -124,7 +126,8 @@ def convert_exception(error: Exception) -> ApiError:
             | sqlalchemy_errors.InterfaceError()
             | sqlalchemy_errors.TimeoutError()
         ):
-            logger.error("The database is unavailable: %s", getattr(error, "orig", error))
+            cause = describe_exception(error.__cause__ or error)
+            logger.error("The database is unavailable: %s", cause)
             return ApiError(503, "service_unavailable", "The database is unavailable.")
         case _:
             return ApiError(500, "internal_error", "The server failed to handle the request.")

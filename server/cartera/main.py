@@ -17,6 +17,7 @@ from cartera.health.router import router as health_router
 from cartera.imports.router import router as imports_router
 from cartera.jobs.queue import CeleryJobQueue, JobQueue
 from cartera.limits import get_exported_limits
+from cartera.logs import configure_logging
 from cartera.mail.router import router as mail_router
 from cartera.records.router import router as records_router
 from cartera.settings import Settings, load_settings
@@ -56,7 +57,10 @@ def create_app(
     job_queue: JobQueue | None = None,
     body_limits_by_path: Mapping[str, int] = BODY_LIMITS_BY_PATH,
 ) -> FastAPI:
-    settings = settings or load_settings()
+    """Without `settings`, this is the production entry point, which also sets up logging."""
+    if settings is None:
+        configure_logging()
+        settings = load_settings()
     context = Context(settings, job_queue or CeleryJobQueue(settings))
 
     @asynccontextmanager

@@ -1,16 +1,21 @@
 """The background worker: `python -m cartera.worker`. Any number of them can run."""
 
 import asyncio
+import logging
 from datetime import timedelta
 from typing import Any
 
-from celery import Celery
+from celery import Celery, signals
+from sqlalchemy.exc import OperationalError
 
 from cartera.context import Context
 from cartera.jobs.queue import CeleryJobQueue, JobQueue, create_celery
 from cartera.jobs.registry import Job, load_jobs
 from cartera.jobs.service import run_job
+from cartera.logs import configure_logging, describe_exception
 from cartera.settings import Settings, load_settings
+
+logger = logging.getLogger(__name__)
 
 THREAD_COUNT = 4
 # PostgreSQL decides whether a periodic job is due, so a restart never postpones a daily job.
@@ -28,7 +33,14 @@ def register_task(celery: Celery, job: Job, settings: Settings, job_queue: JobQu
 
     @celery.task(name=job.name, shared=False)
     def run_task(**arguments: Any) -> None:
-        asyncio.run(run_in_new_context(arguments))
+        # Celery's own report would quote the exception's message, which can hold users' text.
+        try:
+            asyncio.run(run_in_new_context(arguments))
+        except OperationalError as error:
+            cause = describe_exception(error.__cause__ or error)
+            logger.error("Job %s failed, as the database is unavailable: %s", job.name, cause)
+        except Exception:
+            logger.exception("Job %s failed", job.name)
 
     if job.interval is not None:
         seconds = min(job.interval, MAX_TRIGGER_INTERVAL).total_seconds()
@@ -54,4 +66,5 @@ def run_worker(settings: Settings) -> None:
 
 
 if __name__ == "__main__":
+    signals.setup_logging.connect(lambda **_: configure_logging(), weak=False)
     run_worker(load_settings())

@@ -56,7 +56,8 @@ def parse_response(response: httpx.Response, *, is_repeatable: bool) -> Any:
     if response.is_success and body is not None:
         return body
     code = get_integer(body, "error", "code")
-    message = f"HTTP {response.status_code}, code {code}: {get_text(body, 'error', 'message')}"
+    # The error's own message stays out, since it can quote the access token or the request.
+    message = f"HTTP {response.status_code}, code {code}."
     if code is not None or response.is_client_error:
         is_throttled = response.status_code == httpx.codes.TOO_MANY_REQUESTS
         raise WhatsAppError("rate_limited" if is_throttled else get_error_reason(code), message)
