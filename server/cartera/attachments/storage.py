@@ -57,6 +57,12 @@ def flush_file(path: Path) -> None:
 def move_file(source: Path, destination: Path) -> None:
     destination.parent.mkdir(parents=True, exist_ok=True)
     source.replace(destination)
+    # A rename survives a power failure only once its directory is flushed.
+    descriptor = os.open(destination.parent, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
 
 
 async def delete_files(
