@@ -1,0 +1,80 @@
+"""Builds a request that succeeds, with every field and parameter of the OpenAPI file."""
+
+from uuid import UUID
+
+from cartera.chat.statuses import format_callback_data
+from dev.whatsapp import webhooks
+from tests.support.api import PASSWORD, generate_email, generate_id
+from tests.support.openapi import build_example, resolve_schema
+
+CSV_CONTENT = "name,phone,email\nAna Ruiz,600000001,ana@example.com\n"
+# The valid values that a schema does not imply.
+FIXED_VALUES = {
+    "X-Hub-Signature-256": None,
+    "columnMapping": '{"1": "phone"}',
+    "currentPassword": PASSWORD,
+    "file": {"name": "clients.csv", "content": CSV_CONTENT},
+    "hub.mode": "subscribe",
+    "inviteCode": None,
+    "password": PASSWORD,
+    "sheetIndex": 0,
+    "timeZone": "Europe/Madrid",
+}
+LOGIN_PATHS = ("/auth/signin", "/auth/password-reset", "/auth/password-reset/confirm")
+MERGED_FIELDS = {"attachmentIds", "attendeeUids", "excludedDates", "note", "notes"}
+
+
+def list_schemas(operation):
+    """Return the schema of each parameter and each top-level field, by source and name."""
+    schemas = {
+        source: {item["name"]: item["schema"] for item in operation.list_parameters(source)}
+        for source in ("path", "query", "header")
+    }
+    for source, media_type in (("body", "application/json"), ("form", "multipart/form-data")):
+        if schema := operation.get_body_schema(media_type):
+            schemas[source] = resolve_schema(schema)["properties"]
+    return schemas
+
+
+def build_webhook(chat, message_id):
+    value = chat.build_message(text="Hello", name="Ana", user_id="ES.1")
+    for fields in (
+        {"text": "Plan", "sample": "pdf"},
+        {"payload": {"type": "location", "location": {"latitude": 40.4, "longitude": -3.7}}},
+    ):
+        value["messages"] += chat.build_message(**fields)["messages"]
+    send = {"id": f"wamid.{generate_id()}", "to": "+34600000101"}
+    send["biz_opaque_callback_data"] = format_callback_data(UUID(message_id), 0)
+    statuses = [webhooks.build_status(send, "failed", 131026)]
+    return {"entry": [webhooks.build_entry(chat.number, **value, statuses=statuses)]}
+
+
+def build_valid_request(operation, team, *, is_edit):
+    """With `is_edit`, the PUT of a record changes an existing one. Otherwise it creates one."""
+    values = FIXED_VALUES | team.values | {"id": generate_id(), "Idempotency-Key": generate_id()}
+    values["email"] = (
+        team.api.member["email"] if operation.path in LOGIN_PATHS else generate_email()
+    )
+    if operation.path.endswith("/template-messages"):
+        values |= {"name": "follow_up", "language": "en", "parameters": ["Ana", "the site"]}
+    if operation.path.endswith("/messages"):
+        values["kind"] = "document"
+
+    request = {
+        source: {
+            name: values[name] if name in values else build_example(schema, None, name)
+            for name, schema in schemas.items()
+        }
+        for source, schemas in list_schemas(operation).items()
+    }
+    is_record_write = operation.method == "PUT" and operation.path.startswith("/records/")
+    if "id" in request["path"] and (is_edit or not is_record_write):
+        request["path"]["id"] = team.record_ids[operation.path.partition("/{id}")[0].split("/")[-1]]
+    if is_record_write:
+        body = request["body"]
+        del body["baseValues"]
+        if is_edit:
+            body["baseValues"] = {name: body[name] for name in body if name in MERGED_FIELDS}
+    if str(operation) == "POST /webhooks/whatsapp":
+        request["body"] = build_webhook(team.chat, team.values["messageId"])
+    return request
