@@ -34,9 +34,10 @@ export async function createTestPhone({
     },
 
     /** Kills the app and starts it from what it had stored. The old runtime reaches nothing. */
-    async restart({ isOnline = true } = {}) {
+    async restart({ isOnline = true, interceptStorage = null } = {}) {
       const { storage, tokenStorage, connectivity } = phone.services;
       const storageSnapshot = createFakeStorage(storage.getEntries());
+      storageSnapshot.setInterceptor(interceptStorage);
       phone.stop();
       connectivity.setOnline(false);
       await launch(storageSnapshot, createFakeTokenStorage(await tokenStorage.getToken()));

@@ -1,33 +1,15 @@
 import { createRandom } from '../demo/generator/createRandom';
+import { createFaultInjector, InjectedError } from './createFaultInjector';
 import { createTestPhone } from './createTestPhone';
 
 const PHONE_COUNT = 3;
-const REQUEST_LOSS_RATE = 0.05;
-const STORAGE_ERROR_RATE = 0.02;
-const CRASH_RATE = 0.005;
 
-class InjectedError extends Error {}
-
-/** After a crash the phone reaches neither storage nor the server, until it is restarted. */
-function injectFaults(phone, random) {
-  phone.hasCrashed = false;
-  phone.services.storage.setInterceptor(() => {
-    phone.hasCrashed ||= random.hasChance(CRASH_RATE);
-    if (phone.hasCrashed || random.hasChance(STORAGE_ERROR_RATE)) throw new InjectedError();
-  });
-  phone.setRequestInterceptor(async (request, send) => {
-    if (phone.hasCrashed || random.hasChance(REQUEST_LOSS_RATE)) throw new InjectedError();
-    const response = await send(request);
-    if (random.hasChance(REQUEST_LOSS_RATE)) throw new InjectedError();
-    return response;
-  });
-}
-
-async function deleteRecord({ mutations }, type, id, history) {
+async function deleteRecord(phone, type, id, history) {
   // A delete that a crash left unconfirmed may still be sent.
   history.possiblyDeletedIds.add(id);
-  await mutations.deleteRecord(type, id);
+  await phone.mutations.deleteRecord(type, id);
   history.deletedIds.add(id);
+  history.removedIdsByPhone.get(phone).add(id);
 }
 
 async function runOperation(phone, { random, line, history }) {
@@ -57,33 +39,60 @@ async function runOperation(phone, { random, line, history }) {
   }
 }
 
+async function recordResponse(request, response, history) {
+  if (!response.ok) return;
+  if (request.method === 'DELETE') history.serverDeletedIds.add(request.url.split('/').pop());
+  if (request.method !== 'PUT') return;
+  const { notes } = await response.json();
+  notes?.split('\n').forEach((line) => history.storedLines.add(line));
+}
+
+/** A record returns if the phone shows it after it has deleted it or has seen its deletion. */
+function recordReturnedIds(phone, history) {
+  const isShown = (id) =>
+    ['projects', 'tasks'].some((type) => phone.records.getTable(type).has(id));
+  const removedIds = history.removedIdsByPhone.get(phone);
+  removedIds.forEach((id) => isShown(id) && history.returnedIds.add(id));
+  history.serverDeletedIds.forEach((id) => isShown(id) || removedIds.add(id));
+}
+
 /**
  * Runs random operations on three teammates' phones, with lost requests, lost responses, storage
  * errors and crashes, then syncs them without faults. Each accepted edit adds a unique line to a
- * task's notes. Returns the phones, those `edits`, and the ids that were or may have been deleted.
+ * task's notes, and `storedLines` holds every line that the server has stored at some time.
  */
 export async function runSyncSimulation({ seed, operationCount }) {
   const random = createRandom(seed);
-  const history = { edits: [], deletedIds: new Set(), possiblyDeletedIds: new Set() };
   const phones = [await createTestPhone()];
   while (phones.length < PHONE_COUNT) phones.push(await createTestPhone({ teammateOf: phones[0] }));
-  phones.forEach((phone) => injectFaults(phone, random));
+  const history = {
+    edits: [],
+    storedLines: new Set(),
+    deletedIds: new Set(),
+    possiblyDeletedIds: new Set(),
+    serverDeletedIds: new Set(),
+    removedIdsByPhone: new Map(phones.map((phone) => [phone, new Set()])),
+    returnedIds: new Set(),
+  };
+  const faults = createFaultInjector({
+    random,
+    onResponse: (request, response) => recordResponse(request, response, history),
+  });
+  phones.forEach(faults.enableFaults);
 
   for (let index = 0; index < operationCount; index += 1) {
     const phone = random.pickItem(phones);
     await runOperation(phone, { random, line: `edit ${index}`, history }).catch((error) => {
       if (!(error instanceof InjectedError)) throw error;
     });
-    if (phone.hasCrashed) {
-      await phone.restart();
-      injectFaults(phone, random);
-    }
+    await faults.restartIfCrashed(phone);
+    recordReturnedIds(phone, history);
   }
 
+  phones.forEach(faults.disableFaults);
   for (const phone of [...phones, ...phones]) {
-    phone.services.storage.setInterceptor(null);
-    phone.setRequestInterceptor(null);
     await phone.sync.run();
+    recordReturnedIds(phone, history);
   }
-  return { phones, ...history };
+  return { phones, faultCounts: faults.counts, ...history };
 }

@@ -1,6 +1,6 @@
 import { runSyncSimulation } from '../../dev/testing/runSyncSimulation';
 
-const SEED = process.env.SIMULATION_SEED ?? 'cartera';
+const SEED = process.env.FAULT_SEED ?? 'cartera';
 const OPERATION_COUNT = Number(process.env.SIMULATION_OPERATION_COUNT ?? 600);
 const TIMEOUT_MS = 60_000 + OPERATION_COUNT * 60;
 
@@ -19,6 +19,13 @@ beforeAll(async () => {
     Object.assign(serverRecords, keyById([...page.records.projects, ...page.records.tasks]));
   } while (page.hasMore);
 }, TIMEOUT_MS);
+
+const listQueuedItems = () =>
+  simulation.phones.flatMap(({ mutations }) => mutations.store.getState().items);
+
+test('every kind of fault occurs', () => {
+  expect(Object.entries(simulation.faultCounts).filter(([, count]) => count === 0)).toEqual([]);
+});
 
 test('every phone converges with the server, in memory and in storage', async () => {
   const readRecords = ({ records }) =>
@@ -44,13 +51,24 @@ test('every accepted edit reaches the server, unless its task was deleted', () =
   expect(lostEdits).toEqual([]);
 });
 
-test('no deleted record returns', () => {
+test('an accepted edit that the server never stored is still in a queue, and so is reported', () => {
+  const { edits, storedLines } = simulation;
+  const queuedLines = new Set(
+    listQueuedItems().map(({ fields }) => fields.notes?.split('\n').pop()),
+  );
+
+  expect(edits.filter(({ line }) => !storedLines.has(line) && !queuedLines.has(line))).toEqual([]);
+});
+
+test('no deleted record returns to a phone at any time', () => {
+  expect(Array.from(simulation.returnedIds)).toEqual([]);
+});
+
+test('no deleted record returns to the server', () => {
   expect(simulation.deletedIds.size).toBeGreaterThan(0);
   expect(Array.from(simulation.deletedIds).filter((id) => serverRecords[id])).toEqual([]);
 });
 
 test('only rejected items, and those that wait for them, stay queued', () => {
-  const items = simulation.phones.flatMap(({ mutations }) => mutations.store.getState().items);
-
-  expect(items.filter(({ state }) => state === 'pending')).toEqual([]);
+  expect(listQueuedItems().filter(({ state }) => state === 'pending')).toEqual([]);
 });
