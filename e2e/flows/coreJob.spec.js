@@ -2,19 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from '../support/fixtures';
 import { swipeRow } from '../support/swipeRow';
+import { clickButton, submitForm } from '../support/userActions';
 
 const TASK_TITLES = ['Kick-off', 'Logo', 'Brand guide', 'Packaging'];
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
-
-async function submitForm(page, textsByField) {
-  for (const [field, text] of Object.entries(textsByField)) {
-    await page.getByTestId(field).fill(text);
-  }
-  await page.getByTestId('submit').click();
-}
 
 function signUp(page, fields) {
   const login = { email: `${randomUUID()}@example.com`, password: randomUUID() };
