@@ -52,8 +52,8 @@ test('a task added offline survives a restart and reaches a teammate', async ({
   await phone.goOffline();
   await addTask(page, 'Order samples');
   await page.reload();
-  await expect(page.getByText('1 change will sync')).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveText(/1 change will sync/);
   await phone.goOnline();
 
-  await expect(teammatePhone.page.getByText('Order samples')).toBeVisible();
+  await expect(teammatePhone.page.getByRole('checkbox', { name: 'Order samples' })).toBeVisible();
 });

@@ -38,21 +38,22 @@ export const SwipeableTask = memo(function SwipeableTask({ task, row: Row, ...ro
   const { t } = useTranslation();
   const setStatus = useSetStatus('tasks');
   const swipeableRef = useRef(null);
-  const hasDraggedRef = useRef(false);
+  const isDraggingRef = useRef(false);
   const nextStatus = getAdjacentStatus(task.status, 1);
   const previousStatus = getAdjacentStatus(task.status, -1);
   const nextLabel = nextStatus && t(`projects:swipe.${nextStatus}`);
   const previousLabel = previousStatus && t(`projects:taskStatuses.${previousStatus}`);
 
-  function handleSwipe(direction) {
+  async function handleSwipe(direction) {
     // The list recycles this row for another task, which must not start out shifted.
     swipeableRef.current.reset();
-    setStatus(task, direction === SwipeDirection.RIGHT ? nextStatus : previousStatus);
+    await setStatus(task, direction === SwipeDirection.RIGHT ? nextStatus : previousStatus);
+    isDraggingRef.current = false;
   }
 
   // The row moves with the finger, so the end of a drag can also count as a press on it.
   function openUnlessDragged() {
-    if (!hasDraggedRef.current) openRecord('tasks', task.id);
+    if (!isDraggingRef.current) openRecord('tasks', task.id);
   }
 
   const renderNextAction = () => (
@@ -73,7 +74,8 @@ export const SwipeableTask = memo(function SwipeableTask({ task, row: Row, ...ro
       overshootRight={false}
       renderLeftActions={nextStatus && renderNextAction}
       renderRightActions={previousStatus && renderPreviousAction}
-      onSwipeableOpenStartDrag={() => (hasDraggedRef.current = true)}
+      onSwipeableOpenStartDrag={() => (isDraggingRef.current = true)}
+      onSwipeableClose={() => (isDraggingRef.current = false)}
       onSwipeableWillOpen={handleSwipe}
     >
       <View className="bg-surface">
@@ -84,7 +86,6 @@ export const SwipeableTask = memo(function SwipeableTask({ task, row: Row, ...ro
             { name: previousStatus, label: previousLabel },
           ].filter((action) => action.name)}
           onAccessibilityAction={(event) => setStatus(task, event.nativeEvent.actionName)}
-          onPressIn={() => (hasDraggedRef.current = false)}
           onPress={openUnlessDragged}
           {...rowProps}
         />
