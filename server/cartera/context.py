@@ -1,5 +1,6 @@
 """The collaborators that a request or a job works with, and its transaction."""
 
+import math
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Annotated, Any
@@ -39,13 +40,19 @@ class Context:
     def __init__(self, settings: Settings, job_queue: JobQueue) -> None:
         self.settings = settings
         self.job_queue = job_queue
-        self.engine = create_database_engine(settings)
+        self.engine = create_database_engine(settings, pool_size=settings.database_pool_size)
+        # With their own pool, reads never queue behind writers that wait for a team's lock.
+        self.read_engine = create_database_engine(
+            settings,
+            pool_size=math.ceil(settings.database_pool_size / 2),
+            isolation_level="AUTOCOMMIT",
+            skip_autocommit_rollback=True,
+        )
         self.hint_broker = HintBroker(settings.redis_url, f"{get_namespace(settings)}:hints")
-        self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
 
     def connect(self) -> AsyncConnection:
         """Return a connection for reads, which spares the round trips of BEGIN and COMMIT."""
-        return self._autocommit_engine.connect()
+        return self.read_engine.connect()
 
     @asynccontextmanager
     async def begin(self) -> AsyncIterator[Transaction]:
@@ -61,6 +68,7 @@ class Context:
     async def close(self) -> None:
         await self.hint_broker.close()
         await self.engine.dispose()
+        await self.read_engine.dispose()
 
 
 async def get_context(connection: HTTPConnection) -> Context:

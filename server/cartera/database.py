@@ -40,16 +40,19 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
+def create_database_engine(
+    settings: DatabaseSettings, *, pool_size: int, **options: Any
+) -> AsyncEngine:
     return create_async_engine(
         parse_database_url(settings.database_url),
-        pool_size=settings.database_pool_size,
-        max_overflow=settings.database_pool_size // 2,
+        pool_size=pool_size,
+        max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
         json_serializer=lambda value: orjson.dumps(value, default=str).decode(),
         # Parameters hold users' text and password hashes, which must stay out of logs.
         hide_parameters=True,
+        **options,
     )
 
 

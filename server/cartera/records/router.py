@@ -1,7 +1,6 @@
 from typing import Annotated
 from uuid import UUID
 
-import orjson
 from fastapi import APIRouter, Header, Path, Response
 
 from cartera.auth.dependencies import CurrentMember
@@ -39,7 +38,7 @@ def add_record_routes(record_type: RecordType) -> None:
         changes = get_set_fields(body)
         base_values = changes.pop("base_values", None)
         async with context.begin() as transaction:
-            record = await service.put_record(
+            record_json = await service.put_record(
                 transaction,
                 record_type,
                 team_id=caller.team_id,
@@ -48,7 +47,7 @@ def add_record_routes(record_type: RecordType) -> None:
                 base_values=None if base_values is None else get_set_fields(base_values),
                 idempotency_key=idempotency_key,
             )
-        return Response(orjson.dumps(record), media_type="application/json")
+        return Response(record_json, media_type="application/json")
 
     @router.delete(path, name=f"delete_{singular_name}", status_code=204)
     async def delete_record(

@@ -16,7 +16,7 @@ from cartera.records.merging import merge_changes
 from cartera.records.models import contacts, tasks
 from cartera.records.record_types import RecordType
 from cartera.records.references import resolve_references
-from cartera.sync.revisions import take_revisions
+from cartera.sync.revisions import advance_counter
 
 
 def validate_fields(record_type: RecordType, values: Mapping[str, Any]) -> dict[str, Any]:
@@ -42,22 +42,29 @@ async def put_record(
     changes: Mapping[str, Any],
     base_values: Mapping[str, Any] | None = None,
     idempotency_key: str | None = None,
-) -> dict[str, Any]:
-    """Create the record or apply `changes` to it, and return it in its wire form."""
+) -> str:
+    """Create the record or apply `changes` to it, and return it as JSON text."""
     statements = record_type.statements
     record_key = {"record_team_id": team_id, "record_key_id": record_id}
 
-    revision = await take_revisions(transaction, team_id=team_id)
-    result = await transaction.execute(
-        statements.begin_write, {**record_key, "idempotency_key": idempotency_key}
+    state = await advance_counter(
+        transaction,
+        statements.begin_write,
+        team_id=team_id,
+        count=1,
+        record_key_id=record_id,
+        idempotency_key=idempotency_key,
     )
-    state = result.one()
-    stored = state._asdict() if state.id else {}
+    stored = state._asdict()
+    if state.revision is None:
+        # Only a new statement sees a row or a tombstone committed during the wait for the lock.
+        row = (await transaction.execute(statements.select_stored, record_key)).one()
+        if row.is_deleted:
+            raise ApiError(410, "record_deleted", f"{record_type.name}/{record_id} was deleted.")
+        stored = {} if row.revision is None else row._asdict()
 
-    if state.is_deleted:
-        raise ApiError(410, "record_deleted", f"{record_type.name}/{record_id} was deleted.")
     if stored and state.is_repeated:
-        return (await transaction.execute(statements.select, record_key)).one()._asdict()
+        return (await transaction.execute(statements.select_json, record_key)).scalar_one()
     if base_values is not None:
         if not stored:
             raise NotFoundError(f"{record_type.name}/{record_id} does not exist.")
@@ -67,14 +74,15 @@ async def put_record(
     values = await resolve_references(
         transaction, record_type.table, team_id=team_id, values=values, stored=stored
     )
-    values["revision"] = revision
+    values["revision"] = state.last_revision
     if record_type.table is tasks:
         values["completed_at"] = get_completion_time(
             status=values["status"], completed_at=stored.get("completed_at")
         )
 
     if stored:
-        result = await transaction.execute(statements.update, values | record_key)
+        changed_values = {name: value for name, value in values.items() if value != stored[name]}
+        result = await transaction.execute(statements.update, changed_values | record_key)
     else:
         result = await transaction.execute(
             statements.insert, values | {"team_id": team_id, "id": record_id}
@@ -83,7 +91,7 @@ async def put_record(
         await update_contact_links(
             transaction, team_id=team_id, contact_id=record_id, values=values, stored=stored
         )
-    return result.one()._asdict()
+    return result.scalar_one()
 
 
 async def delete_record(

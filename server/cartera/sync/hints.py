@@ -20,6 +20,8 @@ SESSION_ENDED_TYPE = "session_ended"
 
 REDIS_TIMEOUT_SECONDS = 2
 RECONNECT_DELAY_SECONDS = 1
+# Hints that follow a publication within this interval share the next one.
+PUBLISH_INTERVAL_SECONDS = 0.02
 HEALTH_CHECK_INTERVAL_SECONDS = 15
 
 
@@ -106,6 +108,7 @@ class HintBroker:
             # The listener logs an outage, and sends sync hints when it ends.
             with suppress(RedisError, OSError):
                 await self._redis.publish(self._channel, orjson.dumps([self._broker_id, hints]))
+            await asyncio.sleep(PUBLISH_INTERVAL_SECONDS)
 
     async def _listen_forever(self) -> None:
         is_outage_logged = False

@@ -11,6 +11,8 @@ from uuid import UUID
 from sqlalchemy import (
     JSON,
     ColumnElement,
+    Executable,
+    Row,
     Table,
     Uuid,
     bindparam,
@@ -37,7 +39,7 @@ ADVANCE_COUNTER = (
     update(teams)
     .where(teams.c.id == bindparam("team_id"))
     .values(last_revision=teams.c.last_revision + bindparam("count"))
-    .returning(teams.c.last_revision)
+    .returning(teams.c.id, teams.c.last_revision)
 )
 
 
@@ -52,14 +54,22 @@ async def lock_team(transaction: Transaction, *, team_id: UUID) -> None:
         raise TeamDeletedError
 
 
-async def take_revisions(transaction: Transaction, *, team_id: UUID, count: int = 1) -> int:
-    """Lock the team, reserve `count` revisions and return the first. Phones get a sync hint."""
-    last_revision: int | None = await transaction.scalar(
-        ADVANCE_COUNTER, {"team_id": team_id, "count": count}
-    )
-    if last_revision is None:
+async def advance_counter(
+    transaction: Transaction, statement: Executable, *, team_id: UUID, count: int, **parameters: Any
+) -> Row[*tuple[Any, ...]]:
+    """Run `statement`, which is or contains ADVANCE_COUNTER. Phones get a sync hint."""
+    result = await transaction.execute(statement, parameters | {"team_id": team_id, "count": count})
+    row = result.first()
+    if row is None:
         raise TeamDeletedError
     transaction.publish_hint(team_id, SYNC_HINT)
+    return row
+
+
+async def take_revisions(transaction: Transaction, *, team_id: UUID, count: int = 1) -> int:
+    """Lock the team, reserve `count` revisions and return the first."""
+    counter = await advance_counter(transaction, ADVANCE_COUNTER, team_id=team_id, count=count)
+    last_revision: int = counter.last_revision
     return last_revision - count + 1
 
 

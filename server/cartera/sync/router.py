@@ -1,8 +1,8 @@
 import asyncio
-import gzip
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Request, Response, WebSocket
+from isal import igzip
 
 from cartera import limits
 from cartera.auth.dependencies import CurrentMember
@@ -14,7 +14,7 @@ from cartera.sync.updates import serve_updates
 router = APIRouter(tags=["sync"])
 
 MIN_COMPRESSED_BYTES = 1024
-# Higher levels take several times longer, and make a page only slightly smaller.
+# At its fastest level, zlib takes about as long as the page's SQL. ISA-L takes a fraction of that.
 GZIP_LEVEL = 1
 
 
@@ -22,7 +22,7 @@ async def create_compressed_response(request: Request, body: bytes) -> Response:
     """Compress here, since GZipMiddleware would also compress files and their byte ranges."""
     headers = {"Vary": "Accept-Encoding", "Cache-Control": "no-store"}
     if len(body) >= MIN_COMPRESSED_BYTES and "gzip" in request.headers.get("accept-encoding", ""):
-        body = await asyncio.to_thread(gzip.compress, body, GZIP_LEVEL)
+        body = await asyncio.to_thread(igzip.compress, body, GZIP_LEVEL)
         headers["Content-Encoding"] = "gzip"
     return Response(body, headers=headers, media_type="application/json")
 

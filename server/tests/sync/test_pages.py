@@ -2,7 +2,6 @@ import asyncio
 from uuid import UUID, uuid4
 
 import pytest
-from sqlalchemy import text
 
 from cartera.records.record_types import RECORD_TYPES
 from cartera.records.service import put_record as write_record
@@ -17,13 +16,8 @@ from tests.support.api import (
     pull_page,
     pull_records,
 )
+from tests.support.locks import wait_for_blocked_queries
 from tests.support.rows import insert_attachment, insert_conversation
-from tests.support.servers import wait_until
-
-COUNT_BLOCKED_QUERIES = text(
-    "SELECT count(*) FROM pg_stat_activity "
-    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
 
 
 async def pull_all_pages(api, *, since, limit):
@@ -118,10 +112,6 @@ async def test_paging_splits_the_cascades_of_one_delete(owner_api):
 
 
 async def test_slow_write_is_not_skipped_by_a_pull_before_its_commit(owner_api, context):
-    async def count_blocked_queries():
-        async with context.connect() as connection:
-            return await connection.scalar(COUNT_BLOCKED_QUERIES)
-
     async with context.begin() as transaction:
         await write_record(
             transaction,
@@ -131,7 +121,7 @@ async def test_slow_write_is_not_skipped_by_a_pull_before_its_commit(owner_api, 
             changes={"name": "Slow"},
         )
         later_write = asyncio.create_task(create_record(owner_api, "clients", name="Later"))
-        await wait_until(count_blocked_queries)
+        await wait_for_blocked_queries(context)
         cursor = await pull_cursor(owner_api)
     await later_write
 

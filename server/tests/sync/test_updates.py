@@ -98,7 +98,7 @@ async def test_lost_redis_subscription_resumes_with_a_sync_hint(owner_api, secon
 
 async def test_open_socket_holds_no_database_connection(api_url, context, owner_api):
     async with subscribe_to_updates(api_url, owner_api.token):
-        assert context.engine.pool.checkedout() == 0
+        assert context.engine.pool.checkedout() == context.read_engine.pool.checkedout() == 0
 
 
 async def test_sign_out_closes_the_socket(api_url, owner_api):
