@@ -70,6 +70,7 @@ def recognize_headers(headers: dict[int, str]) -> dict[int, ImportField | None]:
     fields = {index: recognize_header(header) for index, header in headers.items()}
     found = list(fields.values())
     has_person = any(field in found for field in ("name", "firstName", "lastName"))
+    is_spanish_outlook = "telefono del trabajo" in map(fold_header, headers.values())
 
     for index, field in fields.items():
         folded_header = fold_header(headers[index])
@@ -84,4 +85,6 @@ def recognize_headers(headers: dict[int, str]) -> dict[int, ImportField | None]:
         elif folded_header == "title" and "role" not in found:
             # Outlook's "Title" is a salutation, and comes with "Job Title".
             fields[index] = "role"
+        elif folded_header in ("particular", "particular 2") and is_spanish_outlook:
+            fields[index] = "phone"
     return fields

@@ -1,6 +1,13 @@
 import pytest
 
-from tests.support.imports import build_workbook, import_clients, import_file, list_skipped_rows
+from tests.support.api import get_error
+from tests.support.imports import (
+    build_workbook,
+    import_clients,
+    import_file,
+    list_skipped_rows,
+    post_file,
+)
 
 HEADER = ["Nombre", "Teléfono", "Correo"]
 INES = ["Inés Peña", "600 111 222", "ines@example.com"]
@@ -62,6 +69,19 @@ async def test_variation_gives_the_result_of_the_clean_file(owner_api, variation
 @pytest.mark.parametrize("name", ["Ñu", "Íñigo", "Mª José O’Neil", "Ç€ ¿¡!? «º»", "ÁÉÍÓÚ ÜÑ"])
 async def test_short_file_is_decoded(owner_api, name, encoding):
     assert await import_clients(owner_api, f"name\n{name}".encode(encoding)) == [{"name": name}]
+
+
+@pytest.mark.parametrize("encoding", ["utf-16-le", "utf-16-be"])
+async def test_utf_16_without_a_byte_order_mark_is_refused(owner_api, encoding):
+    response = await post_file(owner_api, build_csv().encode(encoding))
+
+    assert get_error(response)[:2] == (422, "unsupported_format")
+
+
+async def test_home_phone_of_spanish_outlook_is_a_phone(owner_api):
+    content = "Nombre,Teléfono del trabajo,Particular\nInés,,910000111\nÓscar,910000112,"
+
+    assert (await import_clients(owner_api, content))[0]["phone"] == "+34910000111"
 
 
 async def test_byte_order_mark_does_not_hide_the_first_header(owner_api):

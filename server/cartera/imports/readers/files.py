@@ -9,6 +9,7 @@ from cartera.imports.schemas import ImportOptions
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 # What Excel, Outlook and phones write in English and Spanish. A short file fits many others too.
+# UTF-16 needs its byte order mark: without one, short cp1252 files also pass as UTF-16.
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 NUL_SHARE_MAX = 0.02
 # The PDF, HTML and XML that some programs save under a spreadsheet's extension.
