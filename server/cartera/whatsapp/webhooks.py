@@ -16,11 +16,17 @@ from cartera.errors import ApiError, ForbiddenError
 from cartera.sync.revisions import TeamDeletedError, lock_team
 from cartera.whatsapp.accounts import mark_revoked
 from cartera.whatsapp.credentials import decrypt_credentials
-from cartera.whatsapp.events import list_message_events, list_status_events
+from cartera.whatsapp.events import (
+    MessageEvent,
+    StatusEvent,
+    list_message_events,
+    list_status_events,
+)
 from cartera.whatsapp.models import whatsapp_accounts as accounts
 from cartera.whatsapp.payloads import get_id, get_list, get_value
 from cartera.whatsapp.service import confirm_webhook
 
+EVENTS_PER_TRANSACTION = 20
 SELECT_ACCOUNTS = select(
     accounts.c.team_id,
     accounts.c.phone_number_id,
@@ -53,16 +59,25 @@ def is_signature_valid(body: bytes, signature: str, app_secret: str) -> bool:
 async def store_changes(
     context: Context, account: Row[*tuple[Any, ...]], values: list[Any]
 ) -> None:
+    """Commit in batches, so that a large webhook does not keep the team's other writers waiting.
+
+    After a failure WhatsApp repeats the webhook, and the events that were stored change nothing.
+    """
     team_id = account.team_id
-    async with context.begin() as transaction:
-        await lock_team(transaction, team_id=team_id)
-        if account.webhook_verified_at is None:
+    if account.webhook_verified_at is None:
+        async with context.begin() as transaction:
             await confirm_webhook(transaction, verify_token=account.verify_token)
-        for value in values:
-            for message_event in list_message_events(value):
-                await store_message_event(transaction, message_event, team_id=team_id)
-            for status_event in list_status_events(value):
-                await apply_status_event(transaction, status_event, team_id=team_id)
+    events: list[MessageEvent | StatusEvent] = []
+    for value in values:
+        events += [*list_message_events(value), *list_status_events(value)]
+    for start in range(0, len(events), EVENTS_PER_TRANSACTION):
+        async with context.begin() as transaction:
+            await lock_team(transaction, team_id=team_id)
+            for event in events[start : start + EVENTS_PER_TRANSACTION]:
+                if isinstance(event, MessageEvent):
+                    await store_message_event(transaction, event, team_id=team_id)
+                else:
+                    await apply_status_event(transaction, event, team_id=team_id)
 
 
 async def receive_webhook(context: Context, *, body: bytes, signature: str) -> None:

@@ -3,7 +3,10 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
+from cartera.chat.incoming import store_message_event
+from cartera.errors import ApiError
 from cartera.schemas import format_instant
+from cartera.whatsapp.webhooks import EVENTS_PER_TRANSACTION
 from dev.whatsapp.numbers import create_number
 from dev.whatsapp.webhooks import build_entry, build_request
 from tests.support.api import pull_records
@@ -72,6 +75,37 @@ async def test_batch_is_processed_under_each_team(team, other_team_api, context,
 
     assert await list_texts(team) == ["3", "2", "1"]
     assert await list_texts(other_team) == ["4"]
+
+
+async def post_until_failure(team, monkeypatch):
+    """Post one message more than a transaction holds, fail at that one, and return them all."""
+    texts = [*map(str, range(EVENTS_PER_TRANSACTION)), "last"]
+    messages = [team.build_message(text=text)["messages"][0] for text in texts]
+
+    async def store_or_fail(transaction, event, *, team_id):
+        if event.content.text == "last":
+            raise ApiError(503, "unavailable", "The database is unavailable.")
+        await store_message_event(transaction, event, team_id=team_id)
+
+    with monkeypatch.context() as patch:
+        patch.setattr("cartera.whatsapp.webhooks.store_message_event", store_or_fail)
+        entry = build_entry(team.number, messages=messages)
+        await post_entries(team.api, team.number.app_secret, entry)
+    return messages
+
+
+async def test_large_webhook_commits_in_batches(team, monkeypatch):
+    await post_until_failure(team, monkeypatch)
+
+    assert len(await list_texts(team)) == EVENTS_PER_TRANSACTION
+
+
+async def test_repeating_a_partly_stored_webhook_adds_only_the_rest(team, monkeypatch):
+    messages = await post_until_failure(team, monkeypatch)
+
+    await team.post_webhook(messages=messages)
+
+    assert len(await list_texts(team)) == (await team.get_conversation())["unread"] == len(messages)
 
 
 async def test_change_signed_with_another_teams_secret_is_skipped(team, other_team_api, context):
