@@ -26,7 +26,7 @@ VOICE_NOTE_FORMAT = AudioFormat("ogg", "libopus", 48_000, 24_000)
 PLAYBACK_FORMAT = AudioFormat("mp4", "aac", 24_000, 48_000)
 
 
-class UnreadableAudioError(ValueError):
+class UnreadableMediaError(ValueError):
     pass
 
 
@@ -45,17 +45,27 @@ def decode_mono_frames(path: Path, sample_rate: int) -> Iterator[av.AudioFrame]:
                 yield from resampler.resample(frame)
             yield from resampler.resample(None)
     except (av.FFmpegError, IndexError, ValueError) as error:
-        raise UnreadableAudioError(f"The file has no readable audio: {error}") from None
+        raise UnreadableMediaError(f"The file has no readable audio: {error}") from None
+
+
+def add_audio_stream(
+    output: av.container.OutputContainer, audio_format: AudioFormat
+) -> av.AudioStream:
+    stream = output.add_stream(audio_format.codec, rate=audio_format.sample_rate, layout="mono")
+    assert isinstance(stream, av.AudioStream)
+    stream.codec_context.bit_rate = audio_format.bit_rate
+    return stream
+
+
+def write_audio(source: Path, output: av.container.OutputContainer, stream: av.AudioStream) -> None:
+    for frame in decode_mono_frames(source, stream.codec_context.sample_rate):
+        output.mux(stream.encode(frame))
+    output.mux(stream.encode(None))
 
 
 def convert_audio(source: Path, destination: Path, audio_format: AudioFormat) -> None:
     with av.open(destination, "w", format=audio_format.container) as output:
-        stream = output.add_stream(audio_format.codec, rate=audio_format.sample_rate, layout="mono")
-        assert isinstance(stream, av.AudioStream)
-        stream.codec_context.bit_rate = audio_format.bit_rate
-        for frame in decode_mono_frames(source, audio_format.sample_rate):
-            output.mux(stream.encode(frame))
-        output.mux(stream.encode(None))
+        write_audio(source, output, add_audio_stream(output, audio_format))
 
 
 def is_playback_format(path: Path) -> bool:
@@ -72,7 +82,7 @@ def compute_waveform(path: Path) -> list[int]:
         for frame in decode_mono_frames(path, WAVEFORM_SAMPLE_RATE)
     ]
     if not peaks:
-        raise UnreadableAudioError("The file has no audio frames.")
+        raise UnreadableMediaError("The file has no audio frames.")
     levels = []
     for index in range(WAVEFORM_LENGTH):
         start = index * len(peaks) // WAVEFORM_LENGTH

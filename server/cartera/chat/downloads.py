@@ -60,7 +60,7 @@ async def fetch_file(context: Context, download: Download) -> None:
             try:
                 values["waveform"] = await asyncio.to_thread(convert_for_playback, path, scratch)
                 mime = "audio/mp4"
-            except audio.UnreadableAudioError:
+            except audio.UnreadableMediaError:
                 # A member can still share the file to another app.
                 values["kind"] = "document"
 

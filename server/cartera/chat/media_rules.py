@@ -17,10 +17,9 @@ from cartera.chat.schemas import MessageKind, MessageRequest
 from cartera.context import Context
 from cartera.errors import ApiError, ValidationFailedError
 
-# Audio of any format is converted to a voice note.
+# Audio and video of any format are converted.
 EXTENSIONS_BY_KIND: dict[MessageKind, dict[str, str]] = {
     "image": {"image/jpeg": ".jpg", "image/png": ".png"},
-    "video": {"video/mp4": ".mp4", "video/3gpp": ".3gp"},
     "document": {
         "application/pdf": ".pdf",
         "text/plain": ".txt",
@@ -35,8 +34,12 @@ EXTENSIONS_BY_KIND: dict[MessageKind, dict[str, str]] = {
 MAX_BYTES_BY_KIND = {
     "image": limits.WHATSAPP_IMAGE_MAX_BYTES,
     "audio": limits.WHATSAPP_AUDIO_MAX_BYTES,
-    "video": limits.WHATSAPP_VIDEO_MAX_BYTES,
+    "video": limits.MESSAGE_VIDEO_MAX_BYTES,
     "document": limits.WHATSAPP_DOCUMENT_MAX_BYTES,
+}
+MAX_SECONDS_BY_KIND: dict[MessageKind, int] = {
+    "audio": limits.VOICE_NOTE_MAX_SECONDS,
+    "video": limits.MESSAGE_VIDEO_MAX_SECONDS,
 }
 # A recorder that stops at the limit overshoots it slightly.
 DURATION_TOLERANCE_SECONDS = 5
@@ -54,8 +57,9 @@ class MediaTooLargeError(ApiError):
 
 def choose_kind(requested_kind: MessageKind, mime: str) -> MessageKind:
     """A photo, video or recording that was picked as a file goes out as what it is."""
-    if requested_kind == "audio" or (requested_kind == "document" and mime.startswith("audio/")):
-        return "audio"
+    for kind in MAX_SECONDS_BY_KIND:
+        if requested_kind == kind or (requested_kind == "document" and mime.startswith(f"{kind}/")):
+            return kind
     for kind, extensions in EXTENSIONS_BY_KIND.items():
         if mime in extensions and requested_kind in (kind, "document"):
             return kind
@@ -66,18 +70,14 @@ def choose_kind(requested_kind: MessageKind, mime: str) -> MessageKind:
 def check_streams(path: Path, kind: MessageKind) -> None:
     try:
         with open_media(path) as container:
-            video_codecs = [stream.codec_context.name for stream in container.streams.video]
-            audio_codecs = [stream.codec_context.name for stream in container.streams.audio]
+            has_stream = any(stream.type == kind for stream in container.streams)
             duration_seconds = (container.duration or 0) / av.time_base
-    except (av.FFmpegError, AttributeError):
+    except av.FFmpegError:
         raise UnsupportedFormatError(f"The attachment is not readable as {kind}.") from None
-    if kind == "video":
-        if video_codecs != ["h264"] or audio_codecs not in ([], ["aac"]):
-            raise UnsupportedFormatError("WhatsApp sends H.264 video with at most one AAC stream.")
-    elif not audio_codecs:
-        raise UnsupportedFormatError("The attachment has no audio stream.")
-    elif duration_seconds > limits.VOICE_NOTE_MAX_SECONDS + DURATION_TOLERANCE_SECONDS:
-        raise MediaTooLargeError(f"A voice note lasts at most {limits.VOICE_NOTE_MAX_SECONDS} s.")
+    if not has_stream:
+        raise UnsupportedFormatError(f"The attachment has no {kind} stream.")
+    if duration_seconds > MAX_SECONDS_BY_KIND[kind] + DURATION_TOLERANCE_SECONDS:
+        raise MediaTooLargeError(f"The kind {kind} lasts at most {MAX_SECONDS_BY_KIND[kind]} s.")
 
 
 async def get_attachment(context: Context, request: MessageRequest, *, team_id: UUID) -> Row[Any]:
@@ -105,10 +105,10 @@ async def build_message_values(
     attachment = await get_attachment(context, request, team_id=team_id)
     kind = choose_kind(request.kind, attachment.mime)
     if attachment.size_bytes > MAX_BYTES_BY_KIND[kind]:
-        raise MediaTooLargeError(f"WhatsApp sends {kind} up to {MAX_BYTES_BY_KIND[kind]} bytes.")
+        raise MediaTooLargeError(f"The kind {kind} takes up to {MAX_BYTES_BY_KIND[kind]} bytes.")
     if kind == "audio" and request.text:
         raise ValidationFailedError("text: audio takes no caption", {"text": "invalid"})
-    if kind in ("audio", "video"):
+    if kind in MAX_SECONDS_BY_KIND:
         path = get_attachment_path(context.settings, team_id=team_id, attachment_id=attachment.id)
         await asyncio.to_thread(check_streams, path, kind)
     return {

@@ -15,6 +15,7 @@ from cartera.chat import audio
 from cartera.chat.media_rules import EXTENSIONS_BY_KIND
 from cartera.chat.messages import update_message
 from cartera.chat.service import get_row
+from cartera.chat.video import convert_video
 from cartera.context import Context
 from cartera.sync.revisions import lock_team
 from cartera.whatsapp.client import CloudApi
@@ -71,10 +72,19 @@ async def upload_voice_note(
             if message.waveform is None:
                 await store_playback_details(context, message, source=source, name=name)
             await asyncio.to_thread(audio.convert_audio, source, path, audio.VOICE_NOTE_FORMAT)
-        except audio.UnreadableAudioError as error:
+        except audio.UnreadableMediaError as error:
             raise WhatsAppError("unsupported_format", str(error)) from None
         media_id = await cloud_api.upload_media(path, name="voice-note.ogg", mime="audio/ogg")
     return {"id": media_id, "voice": True}
+
+
+async def upload_video(context: Context, cloud_api: CloudApi, source: Path) -> dict[str, Any]:
+    async with reserve_temporary_path(context.settings) as path:
+        try:
+            await asyncio.to_thread(convert_video, source, path)
+        except audio.UnreadableMediaError as error:
+            raise WhatsAppError("unsupported_format", str(error)) from None
+        return {"id": await cloud_api.upload_media(path, name="video.mp4", mime="video/mp4")}
 
 
 async def upload_attachment(
@@ -92,13 +102,14 @@ async def upload_attachment(
             context, cloud_api, message, source=source, name=attachment.name
         )
 
+    caption = {"caption": message.text} if message.text else {}
+    if message.kind == "video":
+        return await upload_video(context, cloud_api, source) | caption
     name = replace_extension(attachment.name, EXTENSIONS_BY_KIND[message.kind][attachment.mime])
     async with reserve_temporary_path(context.settings) as path:
         if message.kind == "image":
             source = await asyncio.to_thread(convert_to_rgb, source, path)
         media = {"id": await cloud_api.upload_media(source, name=name, mime=attachment.mime)}
-    if message.text:
-        media["caption"] = message.text
     if message.kind == "document":
         media["filename"] = name
-    return media
+    return media | caption
