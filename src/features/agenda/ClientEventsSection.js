@@ -1,16 +1,16 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow';
 import { RecordSection } from '../../components/RecordSection';
 import { openNewRecordForm } from '../../navigation/navigation';
 import { useLocaleSettings, useNow } from '../../settings/hooks';
-import { useRecordGroup } from '../../sync/hooks';
+import { useRecordQuery } from '../../sync/hooks';
 import { DateTile } from './DateTile';
 import { EVENTS_BY_CLIENT } from './eventIndexes';
 import { EventStatusIcon } from './EventStatusIcon';
 import { listComingOccurrences } from './occurrenceLookup';
 import { openOccurrence } from './openOccurrence';
+import { trimSupersededDates } from './series/seriesEvents';
 import { useEventFormatters } from './useEventFormatters';
 
 /** Lists a client's coming events. A weekly event shows once, on its next date. */
@@ -19,11 +19,14 @@ export function ClientEventsSection({ clientId }) {
   const { formatOccurrence } = useEventFormatters();
   const { timeZone } = useLocaleSettings();
   const now = useNow();
-  const events = useRecordGroup(EVENTS_BY_CLIENT, clientId);
-  const occurrences = useMemo(
-    () => listComingOccurrences(events, { now, timeZone }),
-    [events, now, timeZone],
-  );
+
+  function listOccurrences(records) {
+    const events = records.getGroup(EVENTS_BY_CLIENT, clientId);
+    const trimmedEvents = events.map((event) => trimSupersededDates(records, event));
+    return listComingOccurrences(trimmedEvents, { now, timeZone });
+  }
+
+  const occurrences = useRecordQuery(['events'], listOccurrences, [clientId, now, timeZone]);
 
   return (
     <RecordSection

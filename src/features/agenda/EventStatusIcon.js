@@ -5,7 +5,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { Icon } from '../../components/Icon';
 import { UnsyncedIcon } from '../../components/UnsyncedIcon';
 import { useIsUnsynced } from '../../sync/hooks';
-import { isInSeries } from './series/seriesMembers';
+import { isInSeries } from './series/seriesEvents';
 
 /** Ends an event's row with the first that applies: unsynced, repeats, or has a reminder. */
 export function EventStatusIcon({ event }) {

@@ -65,16 +65,18 @@ export function createEventFormatters({ t, formatters, formatDay, today, firstWe
   }
 
   function formatReminder({ allDay, reminderMin: minutes }) {
-    if (minutes === null) return t('common:fields.none');
+    if (minutes === null) return t('agenda:reminder.none');
     if (minutes === 0) return t('agenda:reminder.atStart');
     if (allDay) {
       const time = formatClockTime(toLocalTime(-minutes * MINUTE_MS, 'UTC'));
       return t('agenda:reminder.daysBeforeAt', { count: Math.ceil(minutes / DAY_MINUTES), time });
     }
-    if (minutes % DAY_MINUTES === 0)
+    if (minutes % DAY_MINUTES === 0) {
       return t('agenda:reminder.days', { count: minutes / DAY_MINUTES });
-    if (minutes % HOUR_MINUTES === 0)
+    }
+    if (minutes % HOUR_MINUTES === 0) {
       return t('agenda:reminder.hours', { count: minutes / HOUR_MINUTES });
+    }
     return t('agenda:reminder.minutes', { count: minutes });
   }
 

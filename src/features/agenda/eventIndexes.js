@@ -1,6 +1,7 @@
 import { addDays, addMonths, getMonth } from '../../lib/dates';
 import { defineGroupIndex } from '../../sync/indexes';
 import { MAX_ZONE_DAY_DIFFERENCE, isWeekly, listOccurrences } from './occurrences';
+import { trimSupersededDates } from './series/seriesEvents';
 
 const SEVERAL_MONTHS = 'severalMonths';
 const MAX_CACHED_RANGES = 12;
@@ -19,12 +20,6 @@ const EVENTS_BY_MONTH = defineGroupIndex({
 export const EVENTS_BY_CLIENT = defineGroupIndex({
   type: 'events',
   getKey: (event) => event.clientId,
-});
-
-/** The events that "this event" and "this and following" derived from an original series. */
-export const EVENTS_BY_SERIES = defineGroupIndex({
-  type: 'events',
-  getKey: (event) => event.seriesId,
 });
 
 function listCandidateEvents(records, range) {
@@ -62,8 +57,9 @@ function getRangeCache({ firstDate, lastDate, timeZone }) {
   // A Map keeps insertion order, so its first key is the least recently used.
   cachesByRange.delete(key);
   cachesByRange.set(key, cache);
-  if (cachesByRange.size > MAX_CACHED_RANGES)
+  if (cachesByRange.size > MAX_CACHED_RANGES) {
     cachesByRange.delete(cachesByRange.keys().next().value);
+  }
   return cache;
 }
 
@@ -74,7 +70,8 @@ function getRangeCache({ firstDate, lastDate, timeZone }) {
 export function listRangeOccurrences(records, range) {
   const cache = getRangeCache(range);
   const occurrences = [];
-  for (const event of listCandidateEvents(records, range)) {
+  for (const storedEvent of listCandidateEvents(records, range)) {
+    const event = trimSupersededDates(records, storedEvent);
     if (!cache.has(event)) {
       cache.set(
         event,

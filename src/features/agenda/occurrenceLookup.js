@@ -4,14 +4,14 @@ import { toDraft } from './eventDrafts';
 import { attachEvent, compareOccurrences } from './eventIndexes';
 import { MAX_ZONE_DAY_DIFFERENCE, buildOccurrence, isWeekly } from './occurrences';
 import { findFirstDate, findLastDate, isValidDate, occursOn } from './schedules';
-import { listSeriesEvents } from './series/seriesMembers';
+import { listSeriesEvents, trimSupersededDates } from './series/seriesEvents';
 
 function getOccurrence(event, date, timeZone) {
   return date && attachEvent(buildOccurrence(event, date, timeZone), event);
 }
 
 /** Returns the first occurrence that has not ended at `now` (epoch milliseconds), or null. */
-export function findComingOccurrence(event, { now, timeZone }) {
+function findComingOccurrence(event, { now, timeZone }) {
   const draft = toDraft(event);
   const fromDate = addDays(
     toLocalDate(now, timeZone),
@@ -50,7 +50,8 @@ export function listComingOccurrences(events, clock) {
 export function findLinkedOccurrence(records, { event, date }, clock) {
   if (!isWeekly(event)) return findDefaultOccurrence(event, clock);
 
-  const events = [event, ...listSeriesEvents(records, event).filter(({ id }) => id !== event.id)];
+  const otherEvents = listSeriesEvents(records, event).filter(({ id }) => id !== event.id);
+  const events = [trimSupersededDates(records, event), ...otherEvents];
   const owner = events.find((entry) => isValidDate(date) && occursOn(toDraft(entry), date));
   if (owner) return getOccurrence(owner, date, clock.timeZone);
   return (

@@ -51,6 +51,19 @@ describe('a task', () => {
 });
 
 describe('an event', () => {
+  test('reminds once on a date that two concurrent splits of its series hold', async () => {
+    const part = {
+      seriesId: 'series',
+      reminderMin: 15,
+      repeatWeekdays: [3],
+      repeatUntil: '2027-03-17',
+    };
+    const laterTimes = { start: '2027-03-17T11:00:00Z', end: '2027-03-17T12:00:00Z' };
+    const events = [buildEvent(part), buildEvent({ ...part, ...laterTimes })];
+
+    expect(await listFireTimes({ events })).toEqual(['2027-03-10T08:45Z', '2027-03-17T10:45Z']);
+  });
+
   test('reminds before each occurrence that is not skipped, across a clock change', async () => {
     const event = buildEvent({
       reminderMin: 15,

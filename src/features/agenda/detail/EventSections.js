@@ -13,7 +13,8 @@ import { Section } from '../../../components/Section';
 import { openRecord } from '../../../navigation/navigation';
 import { useRecord, useRecordQuery } from '../../../sync/hooks';
 import { isWeekly } from '../occurrences';
-import { getSeriesEnd, isInSeries } from '../series/seriesMembers';
+import { isInSeries } from '../series/seriesEvents';
+import { getSeriesEnd } from '../series/seriesMembers';
 import { useAttendees } from '../useAttendees';
 import { useEventFormatters } from '../useEventFormatters';
 
@@ -35,10 +36,7 @@ export function EventFacts({ event }) {
   return (
     <RowGroup className="mt-3">
       {isInSeries(event) && <FactRow icon={Repeat} text={repeat} />}
-      <FactRow
-        icon={hasReminder ? Bell : BellOff}
-        text={hasReminder ? formatReminder(event) : t('agenda:detail.noReminder')}
-      />
+      <FactRow icon={hasReminder ? Bell : BellOff} text={formatReminder(event)} />
       {event.attendeeUids.length === 0 && (
         <FactRow icon={Users} text={t('agenda:fields.everyone')} />
       )}

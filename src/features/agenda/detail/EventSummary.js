@@ -14,7 +14,7 @@ import { toLocalTime } from '../../../lib/timeZones';
 import { useFormatters, useLocaleSettings, useNow, useToday } from '../../../settings/hooks';
 import { useIsUnsynced } from '../../../sync/hooks';
 import { formatTimeZone } from '../eventFormatters';
-import { isInSeries } from '../series/seriesMembers';
+import { isInSeries } from '../series/seriesEvents';
 import { useEventFormatters } from '../useEventFormatters';
 
 const LONG_TITLE_LENGTH = 36;

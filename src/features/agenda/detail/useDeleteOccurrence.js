@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useDialogs } from '../../../components/DialogProvider';
 import { showToast } from '../../../components/ToastHost';
+import { useDeleteRecord } from '../../../components/useDeleteRecord';
 import { useGuardedAction } from '../../../components/useGuardedAction';
 import { useRuntime } from '../../../sync/RuntimeContext';
-import { isInSeries } from '../series/seriesMembers';
+import { isInSeries } from '../series/seriesEvents';
 import { deleteOccurrences, getDeleteScopes } from '../series/seriesOperations';
 import { useChooseScope } from '../series/useChooseScope';
-import { useDeleteRecord } from '../../../components/useDeleteRecord';
 
 /** Returns `deleteOccurrence(occurrence)`, which asks first and resolves to whether it deleted. */
 export function useDeleteOccurrence() {

@@ -4,7 +4,8 @@ import { DEFAULT_TIMES, toDraft } from '../eventDrafts';
 import { findLinkedOccurrence } from '../occurrenceLookup';
 import { getDefaultReminder } from '../reminderPresets';
 import { isValidDate } from '../schedules';
-import { getSeriesEnd, isInSeries } from '../series/seriesMembers';
+import { isInSeries } from '../series/seriesEvents';
+import { getSeriesEnd } from '../series/seriesMembers';
 import { moveStart, toRule } from './eventFormValues';
 
 const HOUR_MS = 60 * MINUTE_MS;

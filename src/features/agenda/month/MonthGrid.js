@@ -7,7 +7,7 @@ import { getMonth } from '../../../lib/dates';
 import { useLocaleSettings, useToday } from '../../../settings/hooks';
 import { useRecordQuery } from '../../../sync/hooks';
 import { AGENDA_RECORD_TYPES } from '../days/agendaDays';
-import { getSeriesId } from '../series/seriesMembers';
+import { getSeriesId } from '../series/seriesEvents';
 import { DAY_HEADER_HEIGHT, DayCell } from './DayCell';
 import { buildMonthWeeks } from './monthLayout';
 

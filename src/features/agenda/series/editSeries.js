@@ -4,7 +4,7 @@ import { addDays } from '../../../lib/dates';
 import { isJsonEqual } from '../../../sync/isJsonEqual';
 import { DETAIL_FIELDS, pickChangedFields, pickFields } from '../eventDrafts';
 import { isWeekly } from '../occurrences';
-import { hasOccurrence } from '../schedules';
+import { hasOccurrence, occursOn } from '../schedules';
 import { canMoveWeekday, moveWeekday } from './moveWeekday';
 import {
   excludeDate,
@@ -28,13 +28,20 @@ function getRepeatChanges(edit) {
   return pickChangedFields(movedRule, edit.after, ['repeatWeekdays', 'repeatUntil']);
 }
 
+/** A part that starts on a date of an earlier part would supersede it (see seriesEvents.js). */
+function movesOntoEarlierOccurrence(members, { before, after }) {
+  if (!isWeekly(after) || after.startDate >= before.startDate) return false;
+  return members.some((member) => isWeekly(member) && occursOn(member, after.startDate));
+}
+
 /** Lists which of 'this', 'following' and 'all' can carry the edit. */
 export function listEditScopes(members, edit) {
   const { before, after } = edit;
   if (!findOwner(members, before)) return ['this'];
 
   const isFirst = !hasOccurrenceBefore(members, before.startDate);
-  const seriesScopes = isFirst ? ['all'] : ['following', 'all'];
+  const canSplit = !isFirst && !movesOntoEarlierOccurrence(members, edit);
+  const seriesScopes = canSplit ? ['following', 'all'] : ['all'];
   if (Object.keys(getRepeatChanges(edit)).length > 0) return seriesScopes;
   if (before.startDate === after.startDate || canMoveWeekday(before, getMove(edit))) {
     return ['this', ...seriesScopes];

@@ -77,11 +77,11 @@ function prepareEdit(monthDay, { startDate, startTime, rule, ...changes }, edito
   return { event, edit: { before, after } };
 }
 
-function edit(monthDay, scope, changes, editor = phone) {
+function editOccurrence(monthDay, scope, changes, editor = phone) {
   return saveSeriesEdit(editor, { ...prepareEdit(monthDay, changes, editor), scope });
 }
 
-const remove = (monthDay, scope) =>
+const deleteOccurrence = (monthDay, scope) =>
   deleteOccurrences(phone, { ...findOccurrence(phone, monthDay), scope });
 
 /** Syncs, and returns what the teammate then sees, as "MM-DD HH:mm title" without the defaults. */
@@ -99,16 +99,16 @@ describe('this event', () => {
   test('moves one occurrence to another day', async () => {
     await createSeries();
 
-    await edit('03-15', 'this', { startDate: '2027-03-17' });
+    await editOccurrence('03-15', 'this', { startDate: '2027-03-17' });
 
     expect(await readAgenda()).toEqual(['03-01', '03-08', '03-17', '03-22', '03-29']);
   });
 
   test('changes an occurrence that was already changed, in place', async () => {
     await createSeries();
-    const { id } = await edit('03-15', 'this', { title: 'Demo' });
+    const { id } = await editOccurrence('03-15', 'this', { title: 'Demo' });
 
-    expect(await edit('03-15', 'this', { startDate: '2027-03-16' })).toEqual({
+    expect(await editOccurrence('03-15', 'this', { startDate: '2027-03-16' })).toEqual({
       id,
       date: '2027-03-16',
     });
@@ -117,9 +117,9 @@ describe('this event', () => {
 
   test('deletes a changed occurrence without restoring the original', async () => {
     await createSeries();
-    await edit('03-15', 'this', { title: 'Demo' });
+    await editOccurrence('03-15', 'this', { title: 'Demo' });
 
-    await remove('03-15', 'this');
+    await deleteOccurrence('03-15', 'this');
 
     expect(await readAgenda()).toEqual(['03-01', '03-08', '03-22', '03-29']);
   });
@@ -128,18 +128,18 @@ describe('this event', () => {
 describe('this and following', () => {
   test('keeps the earlier occurrences, and the later deleted and changed ones', async () => {
     await createSeries({ excludedDates: ['2027-03-22'] });
-    await edit('03-29', 'this', { startTime: '18:00' });
+    await editOccurrence('03-29', 'this', { startTime: '18:00' });
 
-    await edit('03-08', 'following', { startTime: '12:00' });
+    await editOccurrence('03-08', 'following', { startTime: '12:00' });
 
     expect(await readAgenda()).toEqual(['03-01', '03-08 12:00', '03-15 12:00', '03-29 18:00']);
   });
 
   test('reaches past an earlier split', async () => {
     await createSeries();
-    await edit('03-22', 'following', { startTime: '12:00' });
+    await editOccurrence('03-22', 'following', { startTime: '12:00' });
 
-    await edit('03-15', 'following', { title: 'Demo' });
+    await editOccurrence('03-15', 'following', { title: 'Demo' });
 
     expect(await readAgenda()).toEqual([
       '03-01',
@@ -153,7 +153,7 @@ describe('this and following', () => {
   test('moves one weekday back over another without doubling it', async () => {
     await createSeries({ repeatWeekdays: [MONDAY, WEDNESDAY], repeatUntil: '2027-03-17' });
 
-    await edit('03-10', 'following', { startDate: '2027-03-07' });
+    await editOccurrence('03-10', 'following', { startDate: '2027-03-07' });
 
     expect(await readAgenda()).toEqual(['03-01', '03-03', '03-07', '03-08', '03-14', '03-15']);
   });
@@ -161,26 +161,26 @@ describe('this and following', () => {
   test('ends the series with a single event when the repeat is turned off', async () => {
     await createSeries();
 
-    await edit('03-15', 'following', { rule: { isWeekly: false } });
+    await editOccurrence('03-15', 'following', { rule: { isWeekly: false } });
 
     expect(await readAgenda()).toEqual(['03-01', '03-08', '03-15']);
   });
 
   test('deletes the later splits and changed occurrences too', async () => {
     await createSeries();
-    await edit('03-15', 'this', { title: 'Demo' });
-    await edit('03-22', 'following', { startTime: '12:00' });
+    await editOccurrence('03-15', 'this', { title: 'Demo' });
+    await editOccurrence('03-22', 'following', { startTime: '12:00' });
 
-    await remove('03-08', 'following');
+    await deleteOccurrence('03-08', 'following');
 
     expect(await readAgenda()).toEqual(['03-01']);
   });
 
   test('keeps an occurrence that moved before the start of the series', async () => {
     await createSeries();
-    await edit('03-08', 'this', { startDate: '2027-02-26' });
+    await editOccurrence('03-08', 'this', { startDate: '2027-02-26' });
 
-    await remove('03-01', 'following');
+    await deleteOccurrence('03-01', 'following');
 
     expect(await readAgenda()).toEqual(['02-26']);
   });
@@ -193,18 +193,18 @@ describe('this and following', () => {
       repeatUntil: '2027-04-04',
     });
 
-    await edit('03-28', 'following', { title: 'Backup' });
+    await editOccurrence('03-28', 'following', { title: 'Backup' });
 
     expect(await readAgenda()).toEqual(['03-21 02:30', '03-28 03:30 Backup', '04-04 02:30 Backup']);
   });
 
   test('can split the same date again offline, after the first split was deleted', async () => {
     await createSeries();
-    await edit('03-15', 'following', { title: 'Demo' });
-    await remove('03-15', 'following');
-    await edit('03-01', 'all', { rule: { repeatUntil: '2027-03-22' } });
+    await editOccurrence('03-15', 'following', { title: 'Demo' });
+    await deleteOccurrence('03-15', 'following');
+    await editOccurrence('03-01', 'all', { rule: { repeatUntil: '2027-03-22' } });
 
-    await edit('03-15', 'following', { title: 'Review' });
+    await editOccurrence('03-15', 'following', { title: 'Review' });
 
     expect(await readAgenda()).toEqual(['03-01', '03-08', '03-15 Review', '03-22 Review']);
   });
@@ -214,7 +214,7 @@ describe('all events', () => {
   test('keeps the first occurrence when edited from a later one', async () => {
     await createSeries({ repeatUntil: '2027-03-15' });
 
-    await edit('03-15', 'all', { startTime: '12:00' });
+    await editOccurrence('03-15', 'all', { startTime: '12:00' });
 
     expect(await readAgenda()).toEqual(['03-01 12:00', '03-08 12:00', '03-15 12:00']);
   });
@@ -222,34 +222,34 @@ describe('all events', () => {
   test('moves every occurrence to the new weekday, the deleted and the last included', async () => {
     await createSeries({ excludedDates: ['2027-03-08'] });
 
-    await edit('03-15', 'all', { startDate: '2027-03-16' });
+    await editOccurrence('03-15', 'all', { startDate: '2027-03-16' });
 
     expect(await readAgenda()).toEqual(['03-02', '03-16', '03-23', '03-30']);
   });
 
   test('adds a weekday on both sides of a split', async () => {
     await createSeries({ repeatUntil: '2027-03-12' });
-    await edit('03-08', 'following', { title: 'Demo' });
+    await editOccurrence('03-08', 'following', { title: 'Demo' });
 
-    await edit('03-08', 'all', { rule: { repeatWeekdays: [MONDAY, FRIDAY] } });
+    await editOccurrence('03-08', 'all', { rule: { repeatWeekdays: [MONDAY, FRIDAY] } });
 
     expect(await readAgenda()).toEqual(['03-01', '03-05', '03-08 Demo', '03-12 Demo']);
   });
 
   test('extends only the last part of a split series', async () => {
     await createSeries({ repeatUntil: '2027-03-08' });
-    await edit('03-08', 'following', { title: 'Demo' });
+    await editOccurrence('03-08', 'following', { title: 'Demo' });
 
-    await edit('03-01', 'all', { rule: { repeatUntil: '2027-03-15' } });
+    await editOccurrence('03-01', 'all', { rule: { repeatUntil: '2027-03-15' } });
 
     expect(await readAgenda()).toEqual(['03-01', '03-08 Demo', '03-15 Demo']);
   });
 
   test("keeps an occurrence's own notes", async () => {
     await createSeries({ notes: 'Agenda' });
-    await edit('03-08', 'this', { notes: 'Minutes' });
+    await editOccurrence('03-08', 'this', { notes: 'Minutes' });
 
-    await edit('03-15', 'all', { notes: 'New agenda' });
+    await editOccurrence('03-15', 'all', { notes: 'New agenda' });
 
     expect(findOccurrence(phone, '03-08').event.notes).toBe('Minutes');
     expect(findOccurrence(phone, '03-01').event.notes).toBe('New agenda');
@@ -260,16 +260,16 @@ describe('all events', () => {
     const times = { start: '2027-03-02T01:00:00Z', end: '2027-03-02T02:00:00Z' };
     await createSeries({ ...times, timeZone: 'America/New_York', repeatUntil: '2027-03-15' });
 
-    await edit('03-09', 'all', { startTime: '21:00' });
+    await editOccurrence('03-09', 'all', { startTime: '21:00' });
 
     expect(await readAgenda()).toEqual(['03-02 03:00', '03-09 03:00', '03-16 02:00']);
   });
 
   test('deletes the whole series from a derived event', async () => {
     await createSeries();
-    await edit('03-15', 'following', { title: 'Demo' });
+    await editOccurrence('03-15', 'following', { title: 'Demo' });
 
-    await remove('03-22', 'all');
+    await deleteOccurrence('03-22', 'all');
 
     expect(await readAgenda()).toEqual([]);
   });
@@ -280,6 +280,7 @@ describe('scopes', () => {
     ['a later occurrence', '03-08', { title: 'Demo' }, ['this', 'following', 'all']],
     ['the first occurrence', '03-01', { title: 'Demo' }, ['this', 'all']],
     ['a new repeat', '03-08', { rule: { repeatWeekdays: [FRIDAY] } }, ['following', 'all']],
+    ['a move onto an earlier occurrence', '03-15', { startDate: '2027-03-08' }, ['this', 'all']],
     ['a move onto another weekday of the series', '03-08', { startDate: '2027-03-10' }, ['this']],
   ])('offers the fitting scopes for %s', async (_, monthDay, changes, expected) => {
     await createSeries({ repeatWeekdays: [MONDAY, WEDNESDAY] });
@@ -298,8 +299,8 @@ describe('concurrent edits and failures', () => {
   test('two phones that change the same occurrence produce one event', async () => {
     await createSeries({ repeatUntil: '2027-03-15' });
 
-    await edit('03-08', 'this', { title: 'Demo' });
-    await edit('03-08', 'this', { title: 'Review' }, teammate);
+    await editOccurrence('03-08', 'this', { title: 'Demo' });
+    await editOccurrence('03-08', 'this', { title: 'Review' }, teammate);
 
     expect(await readAgenda()).toEqual(['03-01', '03-08 Review', '03-15']);
   });
@@ -307,16 +308,64 @@ describe('concurrent edits and failures', () => {
   test('two phones that change different occurrences keep both changes', async () => {
     await createSeries({ repeatUntil: '2027-03-15' });
 
-    await edit('03-08', 'this', { title: 'Demo' });
-    await edit('03-15', 'this', { title: 'Review' }, teammate);
+    await editOccurrence('03-08', 'this', { title: 'Demo' });
+    await editOccurrence('03-15', 'this', { title: 'Review' }, teammate);
 
     expect(await readAgenda()).toEqual(['03-01', '03-08 Demo', '03-15 Review']);
+  });
+
+  test.each([
+    ['earlier', ['03-08', 'Demo'], ['03-22', 'Review']],
+    ['later', ['03-22', 'Review'], ['03-08', 'Demo']],
+  ])(
+    'two phones that split at different dates double no date, the %s first',
+    async (_, ...splits) => {
+      const [[firstDate, firstTitle], [secondDate, secondTitle]] = splits;
+      await createSeries();
+
+      await editOccurrence(firstDate, 'following', { title: firstTitle });
+      await editOccurrence(secondDate, 'following', { title: secondTitle }, teammate);
+
+      expect(await readAgenda()).toEqual([
+        '03-01',
+        '03-08 Demo',
+        '03-15 Demo',
+        '03-22 Review',
+        '03-29 Review',
+      ]);
+    },
+  );
+
+  test('an endless part ends at a concurrent split onto another weekday', async () => {
+    await createSeries({ repeatUntil: null });
+
+    await editOccurrence('03-29', 'following', { startDate: '2027-03-30' });
+    await editOccurrence('03-22', 'following', { title: 'Demo' }, teammate);
+
+    expect((await readAgenda()).slice(3)).toEqual([
+      '03-22 Demo',
+      '03-29 Demo',
+      '03-30',
+      '04-06',
+      '04-13',
+    ]);
+  });
+
+  test('deleting the later of two concurrent splits restores no superseded date', async () => {
+    await createSeries();
+    await editOccurrence('03-15', 'following', { title: 'Demo' });
+    await editOccurrence('03-22', 'following', { title: 'Review' }, teammate);
+    await syncPhones();
+
+    await deleteOccurrence('03-22', 'following');
+
+    expect(await readAgenda()).toEqual(['03-01', '03-08', '03-15 Demo']);
   });
 
   test("follows a teammate's split that arrived while the form was open", async () => {
     await createSeries({ repeatUntil: '2027-03-15' });
     const openEdit = prepareEdit('03-15', { startTime: '12:00' });
-    await edit('03-08', 'following', { title: 'Demo' }, teammate);
+    await editOccurrence('03-08', 'following', { title: 'Demo' }, teammate);
     await syncPhones();
 
     await saveSeriesEdit(phone, { ...openEdit, scope: 'this' });
@@ -343,7 +392,7 @@ describe('concurrent edits and failures', () => {
         : send(request),
     );
 
-    await edit('03-15', 'following', { title: 'Demo' });
+    await editOccurrence('03-15', 'following', { title: 'Demo' });
     await syncPhones();
 
     expect([phone, teammate].map((each) => listOccurrences(each).length)).toEqual([5, 5]);

@@ -1,20 +1,9 @@
-// The members of a series are the drafts of its original event and of the events derived from it:
-// a weekly continuation for each "this and following", and a single event for each "this event".
+// The members of a series are the drafts of its events (see seriesEvents.js).
 import { addDays } from '../../../lib/dates';
 import { toDraft } from '../eventDrafts';
-import { EVENTS_BY_SERIES } from '../eventIndexes';
 import { isWeekly } from '../occurrences';
 import { findFirstDate, hasOccurrence, occursOn } from '../schedules';
-
-export const isInSeries = (event) => isWeekly(event) || Boolean(event.seriesId);
-
-export const getSeriesId = (event) => event.seriesId ?? event.id;
-
-export function listSeriesEvents(records, event) {
-  const seriesId = getSeriesId(event);
-  const original = records.getRecord('events', seriesId);
-  return [...(original ? [original] : []), ...records.getGroup(EVENTS_BY_SERIES, seriesId)];
-}
+import { listSeriesEvents } from './seriesEvents';
 
 /** Finds the member that now holds an occurrence, which a teammate's split may have changed. */
 export function findOwner(members, occurrence) {

@@ -6,14 +6,15 @@ import { isWeekly } from '../occurrences';
 import { hasOccurrence, occursOn } from '../schedules';
 import { deleteFromSeries, listDeleteScopes } from './deleteFromSeries';
 import { editSeries, listEditScopes } from './editSeries';
-import { getSeriesId, listSeriesEvents } from './seriesMembers';
+import { getSeriesId, listSeriesEvents, listStoredSeriesEvents } from './seriesEvents';
 
 const DERIVED_EVENT_NAMESPACE = '6f1d0c52-8a57-4b0e-9a43-2c1f7e5d9b38';
 const MERGED_FIELDS = ['notes', 'attendeeUids'];
 
 function readSeries({ records }, event) {
   const members = listSeriesEvents(records, event).map((entry) => toDraft(entry));
-  return { seriesId: getSeriesId(event), members };
+  const storedMembers = listStoredSeriesEvents(records, event).map((entry) => toDraft(entry));
+  return { seriesId: getSeriesId(event), members, storedMembers };
 }
 
 /** Two phones that derive an event from the same revision, scope and date get the same id. */
@@ -28,13 +29,13 @@ function createDerivedId({ records, mutations }, { sourceId, scope, date }) {
 }
 
 /** Creates come first and deletes last, so a batch that stops part-way loses no occurrence. */
-function buildOperations({ seriesId, members }, newMembers) {
+function buildOperations({ seriesId, storedMembers }, newMembers) {
   const newMembersById = new Map(newMembers.map((member) => [member.id, member]));
   const toOperation = (action, id, fields) => ({ action, type: 'events', id, fields });
   const updates = [];
   const deletes = [];
 
-  for (const member of members) {
+  for (const member of storedMembers) {
     const newMember = newMembersById.get(member.id);
     newMembersById.delete(member.id);
     if (newMember && (member.id === seriesId || hasOccurrence(newMember))) {
