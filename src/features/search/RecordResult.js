@@ -15,11 +15,13 @@ import { Text } from '../../components/Text';
 import { useFormatters, useLocaleSettings, useNow } from '../../settings/hooks';
 import { useDayFormatter } from '../../settings/useDayFormatter';
 import { useRecord, useRecordGroup } from '../../sync/hooks';
+import { useRuntime } from '../../sync/RuntimeContext';
 import { findDefaultOccurrence } from '../agenda/occurrenceLookup';
+import { trimSupersededDates } from '../agenda/series/seriesEvents';
 import { useEventFormatters } from '../agenda/useEventFormatters';
 import { describeLatestMessage } from '../chat/conversationText';
 import { useCorrespondent } from '../chat/hooks';
-import { useContractStatus } from '../contracts/hooks';
+import { useContractStatus, useEndDescriber } from '../contracts/hooks';
 import { PROJECTS_BY_CLIENT } from '../projects/projectIndexes';
 import { useProjectSummary } from '../projects/useProjectSummary';
 import { useTaskDue } from '../projects/useTaskDue';
@@ -94,7 +96,9 @@ function TaskResult({ result, record: task }) {
 function EventResult({ result, record: event }) {
   const { timeZone } = useLocaleSettings();
   const { formatOccurrence } = useEventFormatters();
-  const occurrence = findDefaultOccurrence(event, { now: useNow(), timeZone });
+  const { records } = useRuntime();
+  const now = useNow();
+  const occurrence = findDefaultOccurrence(trimSupersededDates(records, event), { now, timeZone });
 
   return (
     <ResultRow
@@ -110,6 +114,7 @@ function EventResult({ result, record: event }) {
 
 function ContractResult({ result, record: contract }) {
   const { label, tone } = useContractStatus(contract);
+  const describeEnd = useEndDescriber();
 
   return (
     <ResultRow
@@ -117,6 +122,7 @@ function ContractResult({ result, record: contract }) {
       leading={<IconCircle icon={FileText} tone={tone} />}
       title={contract.title}
       names={[useClientName(contract)]}
+      facts={[describeEnd(contract)]}
       trailing={<Badge label={label} tone={tone} />}
     />
   );

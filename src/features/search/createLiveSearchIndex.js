@@ -1,10 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
-import { SEARCH_TYPES } from './searchFields';
 import { buildSearchIndexInSteps, updateSearchIndex } from './searchIndex';
 
 // Leaves the rest of a frame to typing and to the screen's transition.
-const SLICE_DURATION_MS = 10;
+const SLICE_DURATION_MS = 8;
 
 /**
  * The search index of a record store. `build()` fills it between frames, and it then follows each
@@ -30,11 +29,9 @@ export function createLiveSearchIndex(records) {
 
   function build() {
     if (pendingBuild || store.getState().index) return;
-    const recordsByType = Object.fromEntries(
-      SEARCH_TYPES.map((type) => [type, Array.from(records.getTable(type).values())]),
-    );
-    pendingBuild = { steps: buildSearchIndexInSteps(recordsByType), missedChanges: [] };
-    runSlice();
+    // A table is opened on its first read, so each is read in a step of its own.
+    const steps = buildSearchIndexInSteps((type) => Array.from(records.getTable(type).values()));
+    pendingBuild = { steps, missedChanges: [], timer: setTimeout(runSlice, 0) };
   }
 
   // The index changes in place, so a new state object is what tells subscribers.

@@ -16,12 +16,23 @@ async function startSlowBuild() {
   let now = 0;
   jest.spyOn(Date, 'now').mockImplementation(() => (now += 1000));
   build();
+  jest.runOnlyPendingTimers();
   return { ...runtime, store };
 }
 
 afterEach(() => {
   jest.restoreAllMocks();
   jest.useRealTimers();
+});
+
+test('opens no table in the frame that starts the build', async () => {
+  const { records } = await createStubbedRuntime({ clients: [client] });
+  const getTable = jest.spyOn(records, 'getTable');
+  jest.useFakeTimers();
+
+  createLiveSearchIndex(records).build();
+
+  expect(getTable).not.toHaveBeenCalled();
 });
 
 test('includes an edit made between two slices of the build', async () => {
@@ -57,6 +68,7 @@ test('asks for a new build when the first download arrives after it', async () =
   await session.signIn({ email: 'ana@example.com', password: 'password' });
   const { store, build } = createLiveSearchIndex(records);
   build();
+  await new Promise(store.subscribe);
 
   server.pages.push({ records: { clients: [client] } });
   await sync.run();

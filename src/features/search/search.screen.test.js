@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildClient, buildContract, buildProject } from '../../../dev/testing/buildRecords';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { putRecords, signUpOwner } from '../../../dev/testing/testSessions';
+import { pressButton } from '../../../dev/testing/userActions';
 
 const client = buildClient({ notes: 'Opening a second shop in Chamberí next spring.' });
 const contract = buildContract({ title: 'Design retainer', clientId: client.id });
@@ -51,12 +52,20 @@ test('highlights a match in the notes while offline', async () => {
   expect(screen.getByTestId('match')).toHaveTextContent('Chamberí');
 });
 
-test('opens a result, and offers its query again after a restart', async () => {
+test('opens a result', async () => {
   const app = await renderSearch();
   typeQuery('retainer');
 
-  fireEvent.press(await screen.findByText('Design retainer'));
+  await pressButton(/Design retainer/);
+
   expect(app.getPathname()).toBe(`/contracts/${contract.id}`);
+});
+
+test('offers the query of an opened result again after a restart', async () => {
+  const app = await renderSearch();
+  typeQuery('retainer');
+  await pressButton(/Design retainer/);
+
   await app.restart({ path: '/search' });
   fireEvent.press(await screen.findByText('retainer'));
 
@@ -82,9 +91,9 @@ test('expands a long group, and returns to all results', async () => {
   typeQuery('lumen');
   expect(await screen.findAllByText(/^Catalogue/)).toHaveLength(4);
 
-  fireEvent.press(screen.getByRole('button', { name: 'See all: Projects' }));
+  await pressButton('See all: Projects');
   expect(screen.getAllByText(/^Catalogue/)).toHaveLength(6);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Back to all results' }));
+  await pressButton('Back to all results');
   expect(screen.getByText('Clients · 1')).toBeOnTheScreen();
 });

@@ -56,7 +56,11 @@ function setParent(entry, parent) {
 }
 
 export function putEntry(searchIndex, type, record) {
-  const { title, details, phone, notes, parent, isClosed } = SEARCH_FIELDS[type];
+  const { title, details, phone, notes, parent, isClosed, isHidden } = SEARCH_FIELDS[type];
+  if (isHidden?.(record)) {
+    clearEntry(searchIndex, type, record.id);
+    return;
+  }
   const entry = getEntry(searchIndex, type, record.id);
   let text = normalizeText(record[title]);
   entry.titleEnd = text.length;

@@ -1,3 +1,5 @@
+import { isEmptied } from '../agenda/series/seriesEvents';
+
 const isDone = ({ status }) => status === 'done' || status === 'archived';
 const CLIENT = { type: 'clients', field: 'clientId' };
 
@@ -6,6 +8,7 @@ const CLIENT = { type: 'clients', field: 'clientId' };
  * - `title`, `details`, `phone` and `notes` name the record's fields.
  * - A record also matches by the title of each ancestor, through `parent`, that `sharesTitle`.
  * - Among equal matches, the latest `recency` comes first, and a record that `isClosed` last.
+ * - A record that `isHidden` never matches.
  */
 export const SEARCH_FIELDS = {
   clients: {
@@ -24,7 +27,7 @@ export const SEARCH_FIELDS = {
   },
   projects: { title: 'name', parent: CLIENT, isClosed: isDone },
   contracts: { title: 'title', parent: CLIENT, recency: 'end' },
-  events: { title: 'title', notes: 'notes', parent: CLIENT, recency: 'start' },
+  events: { title: 'title', notes: 'notes', parent: CLIENT, recency: 'start', isHidden: isEmptied },
   tasks: {
     title: 'title',
     notes: 'notes',

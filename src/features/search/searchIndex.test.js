@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { buildEvent } from '../../../dev/testing/buildRecords';
 import { normalizeText } from '../../lib/text';
 import { buildSearchIndex, searchRecords, updateSearchIndex } from './searchIndex';
 
@@ -139,6 +140,29 @@ test('a renamed client changes what its records match', () => {
   updateSearchIndex(index, [{ type: 'clients', id: 'lumen', current: { ...lumen, name: 'Faro' } }]);
 
   expect([listIds(index, 'lumen'), listIds(index, 'faro')]).toEqual([[], ['lumen', 'retainer']]);
+});
+
+test('omits a series with no occurrence left', () => {
+  const series = buildEvent({ repeatWeekdays: [3], repeatUntil: '2027-03-09' });
+
+  expect(findIds({ events: [series] }, 'kickoff')).toEqual([]);
+});
+
+test('drops a series when an edit removes its last occurrence', () => {
+  const series = buildEvent({ repeatWeekdays: [3], repeatUntil: '2027-03-10' });
+  const index = buildSearchIndex({ events: [series] });
+
+  const current = { ...series, excludedDates: ['2027-03-10'] };
+  updateSearchIndex(index, [{ type: 'events', id: series.id, current }]);
+
+  expect(listIds(index, 'kickoff')).toEqual([]);
+});
+
+test('orders equal matches by date, then by time, latest first', () => {
+  const starts = ['2027-03-10T15:00:00Z', '2027-03-11T08:00:00Z', '2027-03-10T09:00:00Z'];
+  const events = starts.map((start, index) => buildEvent({ id: String(index), start }));
+
+  expect(findIds({ events }, 'kickoff')).toEqual(['1', '0', '2']);
 });
 
 test('agrees with a plain scan after any changes', () => {
