@@ -8,20 +8,16 @@ import {
 } from '../../../dev/testing/buildRecords';
 import { pickDate } from '../../../dev/testing/pickDate';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { startClockAt } from '../../../dev/testing/startClockAt';
 import { fetchRecords, requestAs } from '../../../dev/testing/testSessions';
 import { enterText, pressButton } from '../../../dev/testing/userActions';
-import {
-  addDays,
-  addMonths,
-  getMonth,
-  getMonthRange,
-  getWeekday,
-  toAllDayInstant,
-} from '../../lib/dates';
-import { toInstant, toLocalDate } from '../../lib/timeZones';
+import { addDays, getWeekday, toAllDayInstant } from '../../lib/dates';
+import { toInstant } from '../../lib/timeZones';
 
 const TIME_ZONE = 'Europe/Madrid';
-const TODAY = toLocalDate(Date.now(), TIME_ZONE);
+const TODAY = '2027-02-10';
+
+startClockAt(`${TODAY}T11:00:00Z`);
 
 function buildEventOn(date, fields) {
   return buildEvent({
@@ -38,11 +34,6 @@ async function pickInField(label, value) {
   await pickDate(value);
 }
 
-async function setWeekday(name, isChecked) {
-  const toggle = screen.queryByRole('checkbox', { name, checked: !isChecked });
-  if (toggle) await pressControl(toggle);
-}
-
 function listDatesWithEvents() {
   return screen
     .queryAllByLabelText(/\d+ events?\b/)
@@ -51,25 +42,18 @@ function listDatesWithEvents() {
 
 describe('views', () => {
   test('acceptance check 4: a weekly event on Mon and Wed shows on exactly those days of the month', async () => {
-    const { firstDate, lastDate } = getMonthRange(addMonths(getMonth(TODAY), 1));
-    const expectedDates = Array.from({ length: 31 }, (_, index) =>
-      addDays(firstDate, index),
-    ).filter((date) => date <= lastDate && [1, 3].includes(getWeekday(date)));
+    const expectedDays = ['01', '03', '08', '10', '15', '17', '22', '24', '29', '31'];
+    const expectedDates = expectedDays.map((day) => `2027-03-${day}`);
     await renderApp({ path: '/agenda' });
 
     await pressButton('Next month');
     await pressButton('Add event');
     await enterText('Title', 'Team check-in');
     await pressButton('Weekly');
-    for (const name of ['Monday', 'Wednesday']) await setWeekday(name, true);
-    for (const name of ['Tuesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'])
-      await setWeekday(name, false);
-    await pickInField('Until', lastDate);
-    expect(
-      screen.getByText(
-        new RegExp(`^Every Monday and Wednesday until .+: ${expectedDates.length} times`),
-      ),
-    ).toBeOnTheScreen();
+    // The form opens on Monday 1 March, whose weekday is already checked.
+    await pressControl(screen.getByRole('checkbox', { name: 'Wednesday' }));
+    await pickInField('Until', '2027-03-31');
+    expect(screen.getByText(/^Every Monday and Wednesday until .+: 10 times/)).toBeOnTheScreen();
     await pressButton('Save event');
 
     await waitFor(() => expect(listDatesWithEvents()).toEqual(expectedDates));
@@ -88,13 +72,12 @@ describe('views', () => {
   });
 
   test('returns to today after a jump to another year', async () => {
-    const nextYear = Number(TODAY.slice(0, 4)) + 1;
     await renderApp({ path: '/agenda' });
 
     await pressButton(/Choose a month/);
     await pressButton('Next year');
-    await pressButton(`June ${nextYear}`);
-    expect(screen.getByTestId(`day-${nextYear}-06-01`)).toBeSelected();
+    await pressButton('June 2028');
+    expect(screen.getByTestId('day-2028-06-01')).toBeSelected();
     await pressButton('Today');
 
     expect(screen.getByTestId(`day-${TODAY}`)).toBeSelected();

@@ -8,54 +8,13 @@ import { ControlRow } from '../../../components/form/DateField';
 import { FieldError } from '../../../components/form/FieldError';
 import { FieldLabel } from '../../../components/form/FieldLabel';
 import { IconButton } from '../../../components/IconButton';
-import { Text } from '../../../components/Text';
-import { TONES } from '../../../components/tones';
-import { Touchable } from '../../../components/Touchable';
 import { getMonth, getMonthRange } from '../../../lib/dates';
-import { useFormatters, useLocaleSettings } from '../../../settings/hooks';
-import { listWeekdays } from '../eventFormatters';
-import { countRepeats, sortWeekdays } from '../schedules';
+import { countRepeats } from '../schedules';
 import { useEventFormatters } from '../useEventFormatters';
 import { getShownRule } from './eventFormValues';
 import { FieldHint } from './FieldHint';
 import { useEventValues } from './useEventValues';
-
-function WeekdayToggles({ weekdays, onChange }) {
-  const { firstWeekday } = useLocaleSettings();
-  const { formatWeekday } = useFormatters();
-
-  return (
-    <View className="flex-row px-2.5 pb-1">
-      {listWeekdays(firstWeekday).map((weekday) => {
-        const isChecked = weekdays.includes(weekday);
-        const { background, color } = TONES[isChecked ? 'accent' : 'neutral'];
-        const others = weekdays.filter((other) => other !== weekday);
-        return (
-          <Touchable
-            key={weekday}
-            role="checkbox"
-            aria-label={formatWeekday(weekday)}
-            aria-checked={isChecked}
-            onPress={() => onChange(isChecked ? others : sortWeekdays([...others, weekday]))}
-            className="min-h-11 flex-1 items-center justify-center px-0.5"
-          >
-            <View
-              className={`aspect-square w-full max-w-11 items-center justify-center rounded-full ${background}`}
-            >
-              <Text
-                color={color}
-                weight={isChecked ? 'bold' : 'medium'}
-                maxFontSizeMultiplier={1.3}
-              >
-                {formatWeekday(weekday, 'narrow')}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
-  );
-}
+import { WeekdayToggles } from './WeekdayToggles';
 
 function UntilRow({ repeatUntil, startDate, onChange }) {
   const { t } = useTranslation();

@@ -14,6 +14,7 @@ import { AGENDA_RECORD_TYPES, listAgendaDays } from '../days/agendaDays';
 import { renderAgendaRow } from '../days/AgendaRows';
 import { useDaySections, useDayTitleFormatter } from '../days/useDaySections';
 import { listWeekdays } from '../eventFormatters';
+import { useHasRoomForWeek } from '../useHasRoomForWeek';
 import { MonthGrid } from './MonthGrid';
 import { MonthPager } from './MonthPager';
 
@@ -44,6 +45,7 @@ export function MonthView({ selectedDate, memberUid, onSelectDate, onPage }) {
   const { t } = useTranslation();
   const { timeZone } = useLocaleSettings();
   const formatDayTitle = useDayTitleFormatter();
+  const cardShape = useHasRoomForWeek() ? 'rounded-card' : '-mx-4';
   const days = useRecordQuery(
     AGENDA_RECORD_TYPES,
     (records) =>
@@ -78,7 +80,7 @@ export function MonthView({ selectedDate, memberUid, onSelectDate, onPage }) {
       sections={useDaySections(days)}
       renderRow={renderAgendaRow}
       header={
-        <View className="overflow-hidden rounded-card bg-surface py-3">
+        <View className={`overflow-hidden bg-surface py-3 ${cardShape}`}>
           <WeekdayNames />
           <MonthPager
             month={getMonth(selectedDate)}
