@@ -7,13 +7,10 @@ import {
 } from '../../dev/testing/buildRecords';
 import { expect, test } from '../support/fixtures';
 import { putRecords } from '../support/putRecords';
+import { clickButton, submitForm } from '../support/userActions';
 
 function findEvent(demoTeam, title) {
   return demoTeam.records.events.find((event) => event.title === title);
-}
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
 }
 
 async function scrollDown(page) {
@@ -127,8 +124,7 @@ test('weekly event', async ({ page, demoTeam, openApp, translate, capture }) => 
   await clickButton(page, translate('common:actions.cancel'));
 
   await clickButton(page, translate('common:actions.edit'));
-  await page.getByTestId('title').fill('Content review');
-  await page.getByTestId('submit').click();
+  await submitForm(page, { title: 'Content review' });
   await capture('event-edit-scope');
 
   await clickButton(page, translate('agenda:scope.following'));

@@ -1,14 +1,11 @@
 import { buildAgreementPdf } from '../../dev/sampleFiles/buildAgreementPdf';
 import { expect, test } from '../support/fixtures';
+import { clickButton } from '../support/userActions';
 
 const LONG_FILE_NAME = 'Contrato marco de prestación de servicios, año 2027 #2 (final).PDF';
 
 function getContractPath(demoTeam, title) {
   return `/contracts/${demoTeam.records.contracts.find((record) => record.title === title).id}`;
-}
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
 }
 
 async function scrollToEnd(page) {
@@ -26,11 +23,12 @@ async function pickPdfFiles(page, translate, names) {
 
 test('contract list', async ({ page, openApp, translate, capture }) => {
   await openApp('/contracts');
-  await expect(page.getByText('Site maintenance')).toBeVisible();
+  const list = page.getByTestId('contracts-screen');
+  await expect(list.getByText('Site maintenance')).toBeVisible();
   await capture('contracts');
 
-  await page.getByRole('button', { expanded: false }).filter({ hasText: '30' }).first().click();
-  await expect(page.getByText('Exhibition graphics')).toBeVisible();
+  await list.getByRole('button', { expanded: false }).filter({ hasText: '30' }).first().click();
+  await expect(list.getByText('Exhibition graphics')).toBeVisible();
   await capture('contracts-older');
 });
 
@@ -101,7 +99,7 @@ test('first contract', async ({ page, openEmptyTeam, translate, capture }) => {
   await capture('contract-detail-long');
 
   await page.goto('/contracts');
-  await expect(page.getByText('Asociación')).toBeVisible();
+  await expect(page.getByTestId('contracts-screen').getByText('Asociación')).toBeVisible();
   await capture('contracts-long');
   await clickButton(page, translate('contracts:filters.expiring'));
   await capture('contracts-no-match');

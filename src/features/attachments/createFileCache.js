@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
-import { createSerialExecutor } from '../../sync/createSerialExecutor';
+import { readStoredValue, writeStoredValue } from '../../lib/storedValue';
 import { splitExtension } from '../../services/files/filePaths';
+import { createSerialExecutor } from '../../sync/createSerialExecutor';
 import { getStoredFileName } from './fileTypes';
 
 const DIRECTORY = 'cache/attachments';
 const STORAGE_KEY = 'attachmentCache';
-const FORMAT_VERSION = 1;
 const DEFAULT_LIMITS = { maxBytes: 500 * 1024 * 1024, maxFileCount: 1000 };
 
 const getIdFromPath = (path) => splitExtension(path.slice(DIRECTORY.length + 1)).stem;
@@ -25,10 +25,7 @@ export function createFileCache({ files, storage, limits = DEFAULT_LIMITS }) {
 
   // The directory is the index, since the system deletes cached files when storage is low.
   async function readEntries() {
-    const storedIds = await storage
-      .getItem(STORAGE_KEY)
-      .then((text) => JSON.parse(text).ids)
-      .catch(() => []);
+    const storedIds = (await readStoredValue(storage, STORAGE_KEY).catch(() => null)) ?? [];
     const ranks = new Map(storedIds.map((id, index) => [id, index]));
     const pairs = (await files.listFiles(DIRECTORY)).map((file) => [
       getIdFromPath(file.path),
@@ -52,9 +49,8 @@ export function createFileCache({ files, storage, limits = DEFAULT_LIMITS }) {
   async function markAsUsed(entries, id, file) {
     entries.delete(id);
     entries.set(id, file);
-    const text = JSON.stringify({ version: FORMAT_VERSION, ids: [...entries.keys()] });
     // A lost order only changes which file is evicted first.
-    await storage.setItem(STORAGE_KEY, text).catch(() => {});
+    await writeStoredValue(storage, STORAGE_KEY, [...entries.keys()]).catch(() => {});
   }
 
   async function evictFiles(entries, addedId) {

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import limits from '../../api/limits.json';
+import { readStoredValue, writeStoredValue } from '../../lib/storedValue';
 import { createSerialExecutor } from '../../sync/createSerialExecutor';
 import { AccountClosedError } from '../../sync/session/scopedStorage';
 import { FileTooLargeError } from './FileTooLargeError';
@@ -8,7 +9,6 @@ import { getStoredFileName, guessMime } from './fileTypes';
 
 const DIRECTORY = 'uploads/attachments';
 const STORAGE_KEY = 'pendingFiles';
-const FORMAT_VERSION = 1;
 
 /**
  * The files that exist only on this phone. `store` holds `items`, in the order of their import:
@@ -23,10 +23,7 @@ export function createPendingFiles({ files, storage, createId }) {
 
   function storeItems(items) {
     const storedItems = items.filter((item) => !item.isDraft);
-    return storage.setItem(
-      STORAGE_KEY,
-      JSON.stringify({ version: FORMAT_VERSION, items: storedItems }),
-    );
+    return writeStoredValue(storage, STORAGE_KEY, storedItems);
   }
 
   /** Publishes the change even if storing it fails, so that no file is lost while the app runs. */
@@ -36,8 +33,7 @@ export function createPendingFiles({ files, storage, createId }) {
   }
 
   async function load() {
-    const text = await storage.getItem(STORAGE_KEY);
-    const items = text ? JSON.parse(text).items : [];
+    const items = (await readStoredValue(storage, STORAGE_KEY)) ?? [];
     store.setState({ items });
     for (const { path } of await files.listFiles(DIRECTORY)) {
       if (!items.some((item) => item.path === path)) await files.deletePath(path);

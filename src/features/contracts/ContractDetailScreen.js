@@ -12,7 +12,6 @@ import { DetailHeader } from '../../components/DetailHeader';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { MissingRecordScreen } from '../../components/MissingRecordScreen';
-import { RecordSection } from '../../components/RecordSection';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { SyncNotice } from '../../components/SyncNotice';
@@ -25,7 +24,19 @@ import { ContractSummary } from './ContractSummary';
 import { useContractStatus } from './hooks';
 import { useReminderDescriber } from './useReminderDescriber';
 
-const renderContractRow = (contract) => <ContractRow contract={contract} />;
+function PeriodSection({ title, contracts }) {
+  if (contracts.length === 0) return null;
+
+  return (
+    <Section title={title}>
+      <RowGroup>
+        {contracts.map((contract) => (
+          <ContractRow key={contract.id} contract={contract} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
 
 function ClientLinkRow({ contract }) {
   const { t } = useTranslation();
@@ -86,11 +97,7 @@ function ContractDetail({ contract }) {
             onPress={() => openNewRecordForm('contracts', { renewedFromId: contract.id })}
           />
         )}
-        <RecordSection
-          title={t('contracts:detail.nextPeriod')}
-          items={renewals}
-          renderRow={renderContractRow}
-        />
+        <PeriodSection title={t('contracts:detail.nextPeriod')} contracts={renewals} />
         <ContractFilesSection contract={contract} />
         <Section title={t('contracts:detail.details')}>
           <RowGroup>
@@ -98,11 +105,10 @@ function ContractDetail({ contract }) {
             <ReminderRow contract={contract} isRenewed={isRenewed} />
           </RowGroup>
         </Section>
-        {previousContract && (
-          <Section title={t('contracts:detail.previousPeriod')}>
-            <RowGroup>{renderContractRow(previousContract)}</RowGroup>
-          </Section>
-        )}
+        <PeriodSection
+          title={t('contracts:detail.previousPeriod')}
+          contracts={previousContract ? [previousContract] : []}
+        />
       </ScrollContent>
     </Screen>
   );

@@ -22,9 +22,11 @@ function describeTimeLeft(t, contract, today) {
   return t('contracts:end.today');
 }
 
-function PeriodBoundary({ label, date, className = '' }) {
+function PeriodBoundary({ label, date, otherDate, className = '' }) {
   const { formatDate } = useFormatters();
   const today = useToday();
+  // In a period that spans years, both boundaries name theirs.
+  const referenceDate = date.slice(0, 4) === otherDate.slice(0, 4) ? today : otherDate;
 
   return (
     <View className="flex-1">
@@ -32,7 +34,7 @@ function PeriodBoundary({ label, date, className = '' }) {
         {label}
       </Text>
       <Text weight="semibold" color="onSurfaceInverse" className={className}>
-        {formatDate(date, 'short', today)}
+        {formatDate(date, 'short', referenceDate)}
       </Text>
     </View>
   );
@@ -90,10 +92,15 @@ export function ContractSummary({ contract }) {
           className="my-3.5"
         />
         <View className="flex-row gap-3">
-          <PeriodBoundary label={t('contracts:fields.start')} date={contract.start} />
+          <PeriodBoundary
+            label={t('contracts:fields.start')}
+            date={contract.start}
+            otherDate={contract.end}
+          />
           <PeriodBoundary
             label={t('contracts:fields.end')}
             date={contract.end}
+            otherDate={contract.start}
             className="text-right"
           />
         </View>

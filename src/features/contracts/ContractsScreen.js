@@ -108,8 +108,12 @@ export function ContractsScreen() {
   }
 
   return (
-    <Screen>
-      <ScreenHeader hasBackButton eyebrow={eyebrow} title={t('contracts:title')}>
+    <Screen testID="contracts-screen">
+      <ScreenHeader
+        hasBackButton
+        eyebrow={groups.all.length > 0 && eyebrow}
+        title={t('contracts:title')}
+      >
         <IconButton
           icon={Plus}
           tone="accent"

@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildClient, buildContract } from '../../../dev/testing/buildRecords';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { fetchRecords, putRecords, signUpOwner } from '../../../dev/testing/testSessions';
+import { uploadAttachment } from '../../../dev/testing/uploadAttachment';
 import { enterText, pressButton } from '../../../dev/testing/userActions';
 import limits from '../../api/limits.json';
 
@@ -25,11 +26,7 @@ function renderContract(options) {
 /** Opens a contract whose file is on the server and not on the phone. */
 async function renderContractWithFile(options) {
   const session = await signUpOwner();
-  const body = new FormData();
-  body.append('file', new Blob([PDF.content]), PDF.name);
-  const headers = { Authorization: `Bearer ${session.token}` };
-  const url = `${process.env.TEST_API_URL}/attachments`;
-  const { id } = await (await fetch(url, { method: 'POST', headers, body })).json();
+  const { id } = await uploadAttachment(process.env.TEST_API_URL, session, PDF);
   const contract = buildContract({ attachmentIds: [id] });
   await putRecords(session, { contracts: [contract] });
   return renderApp({ path: `/contracts/${contract.id}`, session, ...options });

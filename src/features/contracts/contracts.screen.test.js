@@ -3,13 +3,17 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import { buildClient, buildContract } from '../../../dev/testing/buildRecords';
 import { pickDate } from '../../../dev/testing/pickDate';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { startClockAt } from '../../../dev/testing/startClockAt';
 import { fetchRecords, requestAs } from '../../../dev/testing/testSessions';
 import { enterText, pressButton } from '../../../dev/testing/userActions';
 import { addDays } from '../../lib/dates';
-import { toLocalDate } from '../../lib/timeZones';
+
+const TODAY = '2027-03-10';
+
+startClockAt(`${TODAY}T11:00:00Z`);
 
 function buildEndingIn(dayCount, fields) {
-  const end = addDays(toLocalDate(Date.now(), 'Europe/Madrid'), dayCount);
+  const end = addDays(TODAY, dayCount);
   return buildContract({ start: addDays(end, -364), end, ...fields });
 }
 

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { addDays } from '../../lib/dates';
 import { useFormatters, useToday } from '../../settings/hooks';
-
-const REMINDER_TIME = '09:00';
+import { MORNING_TIME } from '../reminders/dueReminders';
 
 /** Returns `describeReminder({ end, reminderDays })`, which says when the reminder is due. */
 export function useReminderDescriber() {
@@ -15,6 +14,6 @@ export function useReminderDescriber() {
     const reminderDate = addDays(end, -reminderDays);
     const date = formatDate(reminderDate, 'short', today);
     if (reminderDate < today) return t('contracts:reminder.past', { date });
-    return t('contracts:reminder.upcoming', { date, time: formatClockTime(REMINDER_TIME) });
+    return t('contracts:reminder.upcoming', { date, time: formatClockTime(MORNING_TIME) });
   };
 }

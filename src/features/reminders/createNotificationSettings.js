@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
 import { ApiError, NetworkError } from '../../api/errors';
-import { createSerialExecutor } from '../../sync/createSerialExecutor';
 import { readStoredValue, writeStoredValue } from '../../lib/storedValue';
+import { createSerialExecutor } from '../../sync/createSerialExecutor';
 
 const STORAGE_KEY = 'notificationSettings';
 const INITIAL_STATE = { unsentChanges: {}, hasAskedPermission: false };

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { renderApp } from '../../../dev/testing/renderApp';
 import { fetchRecords } from '../../../dev/testing/testSessions';
+import { pressButton } from '../../../dev/testing/userActions';
 
 const SWITCH_VALUE_PROP = Platform.OS === 'android' ? 'on' : 'value';
 const BANNER = /Notifications are off on this phone/;
@@ -29,14 +30,14 @@ test('a toggle changes at once while offline, and reaches the server later', asy
 test('the banner requests a permission that was never asked for', async () => {
   await renderProfile('undetermined');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Turn on' }));
+  await pressButton('Turn on');
 
   await waitFor(() => expect(screen.queryByText(BANNER)).toBeNull());
 });
 
 test('the banner links to Settings, and goes once the permission is granted there', async () => {
   const { services } = await renderProfile('denied');
-  fireEvent.press(await screen.findByRole('button', { name: 'Settings' }));
+  await pressButton('Settings');
   expect(services.linking.openSettings).toHaveBeenCalled();
 
   services.push.setPermission('granted');

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildProject, buildTask } from '../../../dev/testing/buildRecords';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/userActions';
 import { connectWhatsApp, sendAsCustomer } from '../../../dev/testing/whatsApp';
 import { DAY_MS } from '../../lib/dates';
 
@@ -32,7 +33,7 @@ test('asks nothing of a member with nothing to be reminded of', async () => {
 test('explains the permission, then schedules the reminder', async () => {
   const app = await renderUnasked({ records: buildDueRecords() });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Turn on notifications' }));
+  await pressButton('Turn on notifications');
 
   await waitFor(() => expect(app.services.push.getScheduled()).toHaveLength(1));
 });
@@ -48,7 +49,7 @@ test('holds the question until a form is left', async () => {
 
 test('does not repeat a declined question after a restart', async () => {
   const app = await renderUnasked({ records: buildDueRecords() });
-  fireEvent.press(await screen.findByRole('button', { name: 'Not now' }));
+  await pressButton('Not now');
 
   await app.restart();
   await act(app.runtime.reminders.refresh);

@@ -1,9 +1,9 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { DAY_MS } from '../../lib/dates';
+import { readStoredValue, writeStoredValue } from '../../lib/storedValue';
 import { describeReminder } from './describeReminder';
 import { listDueReminders, listRemindersBetween } from './dueReminders';
-import { readStoredValue, writeStoredValue } from '../../lib/storedValue';
 
 const FIRE_TIMES_KEY = 'reminderFireTimes';
 // Longer than any time-zone change, which can move a fired reminder back into the future.
