@@ -42,6 +42,7 @@ module.exports = {
     // Native files are modified in reverse plugin order, so this must precede expo-notifications.
     './plugins/withoutRemoteNotifications',
     ['./plugins/withAsyncStorageSize', { megabytes: 512 }],
+    ['./plugins/withAndroidThemeColors', palettes],
     '@react-native-community/datetimepicker',
     'expo-asset',
     ['expo-audio', { enableBackgroundPlayback: false }],
@@ -50,12 +51,13 @@ module.exports = {
     'expo-font',
     'expo-image',
     'expo-image-picker',
-    ['expo-localization', { supportedLocales: Object.keys(purposeTexts) }],
+    // Android would otherwise mirror the English layout on a phone set to Arabic or Hebrew.
+    ['expo-localization', { supportedLocales: Object.keys(purposeTexts), supportsRTL: false }],
     [
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: palettes.light.accentText },
     ],
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-sharing',
     [

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { colorScheme } from 'nativewind';
@@ -12,6 +13,7 @@ import { ThemeNameContext } from './useTheme';
 export function ThemeProvider({ preference, children }) {
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   const themeName = preference === 'system' ? systemThemeName : preference;
+  const barContentStyle = themeName === 'dark' ? 'light' : 'dark';
 
   // Keyboards and native pickers follow the platform's appearance, not the palette.
   useEffect(() => {
@@ -24,7 +26,8 @@ export function ThemeProvider({ preference, children }) {
 
   return (
     <ThemeNameContext.Provider value={themeName}>
-      <StatusBar style={themeName === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={barContentStyle} />
+      <NavigationBar style={barContentStyle} />
       <ThemeScope>{children}</ThemeScope>
     </ThemeNameContext.Provider>
   );
