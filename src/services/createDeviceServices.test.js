@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createDeviceServices } from './createDeviceServices';
@@ -69,6 +69,12 @@ test('reports a URL that no app handles', async () => {
   Linking.openURL.mockRejectedValueOnce(new Error('No Activity found to handle Intent'));
 
   expect(await services.linking.openUrl('mailto:ana@example.com')).toBe(false);
+});
+
+test('takes a failed call for a cancellation on iOS, and for a missing app on Android', async () => {
+  Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
+
+  expect(await services.linking.openUrl('tel:+34600111222')).toBe(Platform.OS === 'ios');
 });
 
 test('opens the system settings', async () => {

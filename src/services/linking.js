@@ -1,4 +1,5 @@
 import * as Linking from 'expo-linking';
+import { Platform } from 'react-native';
 
 export const linking = {
   /** Resolves to false when no installed app handles `url`. */
@@ -8,7 +9,8 @@ export const linking = {
       await Linking.openURL(url);
       return true;
     } catch {
-      return false;
+      // iOS asks before it dials, and reports Cancel as a failure.
+      return Platform.OS === 'ios' && url.startsWith('tel:');
     }
   },
 
