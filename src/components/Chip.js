@@ -41,6 +41,8 @@ export function FilterBar({ children }) {
     <View>
       <ScrollView
         horizontal
+        // A tap on the iOS status bar scrolls nothing if two scroll views accept it.
+        scrollsToTop={false}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2 px-4 pb-2"

@@ -23,7 +23,7 @@ export function Dialog({ request, onClose }) {
   return (
     <View className="absolute inset-0">
       <SheetFrame title={title} message={message} onClose={() => onClose(undefined)}>
-        <ScrollView contentContainerClassName="gap-2.5 px-4">
+        <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2.5 px-4">
           {options ? (
             <RowGroup>
               {options.map((option, index) => (

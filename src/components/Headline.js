@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Text } from './Text';
 
 const NARROW_SCREEN_WIDTH = 360;
-const NARROW_STYLE = { fontSize: 26, lineHeight: 32 };
+const NARROW_STYLE = { fontSize: 26, lineHeight: 34 };
 
 /** A bold line over a light line. */
 export function Headline({ title, subtitle }) {

@@ -14,7 +14,8 @@ export function SwitchRow({ label, description, leading, value, onChange, disabl
       lineCount={3}
       trailingControl={
         <Switch
-          aria-label={label}
+          // Unlike View, Switch does not translate `aria-label` for the phone.
+          accessibilityLabel={label}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

@@ -1,8 +1,9 @@
 import { useSegments } from 'expo-router';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Toast from 'react-native-toast-message';
 
-import { shadows } from '../theme/tokens';
+import { shadows, sizes } from '../theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useBottomSpace } from './useBottomSpace';
@@ -46,14 +47,18 @@ function ToastBody({ text1: message, props: { action }, isVisible, hide }) {
 
 const TOAST_CONFIG = { info: (props) => <ToastBody {...props} /> };
 
-/** The distance from the bottom that keeps a toast off the current screen's own controls. */
+const GAP = 12;
+
+/** The distance from the bottom that keeps a toast off the keyboard and the screen's controls. */
 function useToastOffset() {
-  const { edge, aboveTabBar, aboveAddButton } = useBottomSpace();
+  const { edge, aboveAddButton } = useBottomSpace();
   const segments = useSegments();
-  if (segments.includes('(tabs)')) return aboveAddButton;
+  // The library's own keyboard avoidance covers iOS only.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  if (segments.includes('(tabs)')) return Math.max(aboveAddButton, keyboardHeight + GAP);
   // A conversation's reply field and a form's submit button are about as high as the tab bar.
   const hasBottomBar = segments.includes('chats') || ['new', 'edit'].includes(segments.at(-1));
-  return hasBottomBar ? aboveTabBar : edge;
+  return Math.max(edge, keyboardHeight + GAP) + (hasBottomBar ? sizes.tabBar + GAP : 0);
 }
 
 export function ToastHost() {
@@ -61,8 +66,19 @@ export function ToastHost() {
 
   // The library reads `bottomOffset` once for each toast, and a toast can outlive its screen.
   return (
-    <View pointerEvents="box-none" className="absolute inset-x-0 top-0" style={{ bottom }}>
-      <Toast config={TOAST_CONFIG} type="info" position="bottom" bottomOffset={0} />
+    <View
+      testID="toast-area"
+      pointerEvents="box-none"
+      className="absolute inset-x-0 top-0"
+      style={{ bottom }}
+    >
+      <Toast
+        config={TOAST_CONFIG}
+        type="info"
+        position="bottom"
+        bottomOffset={0}
+        avoidKeyboard={false}
+      />
     </View>
   );
 }

@@ -2,15 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import limits from '../../api/limits.json';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 
 /** `error.message` is a translation key, whose text can name any of the API's limits. */
 export function FieldError({ error, className = 'px-1 pt-1.5' }) {
   const { t } = useTranslation();
-  if (!error?.message) return null;
+  const message = error?.message ? t(error.message, limits) : null;
+  useAnnouncement(message);
+  if (!message) return null;
 
   return (
     <Text variant="caption" color="danger" role="alert" className={className}>
-      {t(error.message, limits)}
+      {message}
     </Text>
   );
 }

@@ -7,6 +7,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 
 import { Button } from '../Button';
 import { Notice } from '../Notice';
+import { useAnnouncement } from '../useAnnouncement';
 import { useBottomSpace } from '../useBottomSpace';
 
 const KEYBOARD_GAP = 10;
@@ -23,6 +24,7 @@ export function FormBody({ form, submission, submitLabel, submitTone, footer, ch
   const [footerHeight, setFooterHeight] = useState(0);
   const { submit, isSubmitting, errorKey } = submission;
   const canRetry = errorKey === 'common:errors.network' || errorKey === 'common:errors.server';
+  useAnnouncement(errorKey && t(errorKey));
 
   return (
     <FormProvider {...form}>
