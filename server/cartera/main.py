@@ -9,6 +9,7 @@ from cartera.accounts.router import router as accounts_router
 from cartera.attachments.router import router as attachments_router
 from cartera.auth.router import router as auth_router
 from cartera.body_limits import BODY_LIMITS_BY_PATH, BodyLimitMiddleware
+from cartera.cache_control import NoStoreMiddleware
 from cartera.chat.router import router as chat_router
 from cartera.context import Context
 from cartera.errors import ERROR_RESPONSES, install_error_handlers
@@ -79,6 +80,7 @@ def create_app(
     )
     app.state.context = context
     app.add_middleware(BodyLimitMiddleware, limits_by_path=body_limits_by_path)
+    app.add_middleware(NoStoreMiddleware)
     install_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -20,7 +20,7 @@ GZIP_LEVEL = 1
 
 async def create_compressed_response(request: Request, body: bytes) -> Response:
     """Compress here, since GZipMiddleware would also compress files and their byte ranges."""
-    headers = {"Vary": "Accept-Encoding", "Cache-Control": "no-store"}
+    headers = {"Vary": "Accept-Encoding"}
     if len(body) >= MIN_COMPRESSED_BYTES and "gzip" in request.headers.get("accept-encoding", ""):
         body = await asyncio.to_thread(igzip.compress, body, GZIP_LEVEL)
         headers["Content-Encoding"] = "gzip"
