@@ -93,6 +93,26 @@ describe('imported files', () => {
     expect(phone.transferFetch).toHaveBeenCalledTimes(1);
   });
 
+  test('keeps the URI of a file readable when its upload ends', async () => {
+    const id = await phone.importFile({ content: 'terms' });
+    const uri = await phone.attachments.fetchFile(id);
+
+    await phone.attachments.uploadFile(id);
+
+    expect(await phone.attachments.fetchFile(id)).toBe(uri);
+    expect(await phone.readText(uri)).toBe('terms');
+  });
+
+  test('moves an uploaded file to the cache at the next launch', async () => {
+    const id = await phone.importFile({ content: 'terms' });
+    await phone.attachments.uploadFile(id);
+
+    await phone.restart({ isOnline: false });
+
+    expect(await phone.readText(await phone.attachments.fetchFile(id))).toBe('terms');
+    expect(await phone.files.listFiles('uploads')).toEqual([]);
+  });
+
   test("keeps the file when a captive portal's page answers the upload", async () => {
     const id = await phone.importFile();
     phone.transferFetch.mockImplementationOnce(async () => new Response('<html>Log in</html>'));

@@ -1,8 +1,9 @@
 import { createContractUploads } from './createContractUploads';
 import { createDownloads } from './createDownloads';
-import { createFileCache } from './createFileCache';
+import { createFileCache, getCachePath } from './createFileCache';
 import { createPendingFiles } from './createPendingFiles';
 import { createUploads } from './createUploads';
+import { getStoredFileId } from './fileTypes';
 
 /** Builds `runtime.attachments`: the files on this phone, and their transfers. */
 export function createAttachmentManager(core) {
@@ -33,6 +34,15 @@ export function createAttachmentManager(core) {
   function getLocalUri(id) {
     const path = cache.getPath(id) ?? pendingFiles.getItem(id)?.path;
     return path ? files.getUri(path) : null;
+  }
+
+  async function load() {
+    await pendingFiles.load();
+    for (const path of await pendingFiles.listUnownedPaths()) {
+      const attachment = records.getRecord('attachments', getStoredFileId(path));
+      if (attachment) await files.moveFile(path, getCachePath(attachment));
+      else await files.deletePath(path);
+    }
   }
 
   /** Deletes an imported file that has not been uploaded, and aborts its upload. */
@@ -100,7 +110,7 @@ export function createAttachmentManager(core) {
     shareFile,
     getLocalUri,
     getPlaybackSource,
-    load: pendingFiles.load,
+    load,
 
     start() {
       cache.load().catch((error) => services.crashReports.captureError(error));

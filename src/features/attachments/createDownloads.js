@@ -21,17 +21,18 @@ export function createDownloads({ api, transfers, cache }) {
   async function transferFile(attachment, signal) {
     const { id, fileUrl } = attachment;
     if (await cache.touchFile(id)) return;
+    const path = getCachePath(attachment);
     await transfers.downloadFile({
       url: api.getUrl(fileUrl),
       headers: api.getAuthorizationHeaders(),
-      path: getCachePath(attachment),
+      path,
       signal,
       onProgress(fraction) {
         if (signal.aborted) return;
         setDownload(id, { status: 'downloading', progress: roundProgress(fraction) });
       },
     });
-    await cache.addFile(attachment);
+    await cache.addFile(attachment, path);
   }
 
   async function runDownload(attachment, signal) {

@@ -1,15 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
 import { readStoredValue, writeStoredValue } from '../../lib/storedValue';
-import { splitExtension } from '../../services/files/filePaths';
 import { createSerialExecutor } from '../../sync/createSerialExecutor';
-import { getStoredFileName } from './fileTypes';
+import { getStoredFileId, getStoredFileName } from './fileTypes';
 
 const DIRECTORY = 'cache/attachments';
 const STORAGE_KEY = 'attachmentCache';
 const DEFAULT_LIMITS = { maxBytes: 500 * 1024 * 1024, maxFileCount: 1000 };
-
-const getIdFromPath = (path) => splitExtension(path.slice(DIRECTORY.length + 1)).stem;
 
 export const getCachePath = (attachment) => `${DIRECTORY}/${getStoredFileName(attachment)}`;
 
@@ -28,7 +25,7 @@ export function createFileCache({ files, storage, limits = DEFAULT_LIMITS }) {
     const storedIds = (await readStoredValue(storage, STORAGE_KEY).catch(() => null)) ?? [];
     const ranks = new Map(storedIds.map((id, index) => [id, index]));
     const pairs = (await files.listFiles(DIRECTORY)).map((file) => [
-      getIdFromPath(file.path),
+      getStoredFileId(file.path),
       file,
     ]);
     const getRank = ([id]) => ranks.get(id) ?? storedIds.length;
@@ -78,11 +75,9 @@ export function createFileCache({ files, storage, limits = DEFAULT_LIMITS }) {
         return Boolean(file);
       }),
 
-    /** Records the file at `getCachePath(attachment)`, after moving `sourcePath` there if given. */
-    addFile: (attachment, sourcePath) =>
+    /** Records the file at `path`. Only one at `getCachePath` is found after a restart. */
+    addFile: (attachment, path) =>
       updateEntries(async (entries) => {
-        const path = getCachePath(attachment);
-        if (sourcePath) await files.moveFile(sourcePath, path);
         await markAsUsed(entries, attachment.id, { path, sizeBytes: attachment.sizeBytes });
         await evictFiles(entries, attachment.id);
       }),

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { createFakeFiles } from '../../../dev/fakes/createFakeFiles';
 import { createFakeStorage } from '../../../dev/fakes/createFakeStorage';
-import { createFileCache } from './createFileCache';
+import { createFileCache, getCachePath } from './createFileCache';
 
 let directory;
 let files;
@@ -24,8 +24,9 @@ function openCache(limits) {
 
 async function addFiles(cache, ids, sizeBytes = 10) {
   for (const id of ids) {
-    await files.writeText('temporary/file', 'x'.repeat(sizeBytes));
-    await cache.addFile({ id, name: 'a', mime: 'application/pdf', sizeBytes }, 'temporary/file');
+    const attachment = { id, name: 'a', mime: 'application/pdf', sizeBytes };
+    await files.writeText(getCachePath(attachment), 'x'.repeat(sizeBytes));
+    await cache.addFile(attachment, getCachePath(attachment));
   }
 }
 

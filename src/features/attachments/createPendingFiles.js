@@ -33,17 +33,21 @@ export function createPendingFiles({ files, storage, createId }) {
   }
 
   async function load() {
-    const items = (await readStoredValue(storage, STORAGE_KEY)) ?? [];
-    store.setState({ items });
-    for (const { path } of await files.listFiles(DIRECTORY)) {
-      if (!items.some((item) => item.path === path)) await files.deletePath(path);
-    }
+    store.setState({ items: (await readStoredValue(storage, STORAGE_KEY)) ?? [] });
   }
+
+  /** Lists the paths that belong to no item: abandoned drafts, and files that were uploaded. */
+  async function listUnownedPaths() {
+    const paths = (await files.listFiles(DIRECTORY)).map(({ path }) => path);
+    return paths.filter((path) => !store.getState().items.some((item) => item.path === path));
+  }
+
+  const removeItem = (id) => updateItems((items) => items.filter((item) => item.id !== id));
 
   async function removeFile(id) {
     const item = getItem(id);
     if (!item) return;
-    await updateItems((items) => items.filter((other) => other.id !== id));
+    await removeItem(id);
     await files.deletePath(item.path);
   }
 
@@ -74,6 +78,8 @@ export function createPendingFiles({ files, storage, createId }) {
     load,
     getItem,
     importFile,
+    listUnownedPaths,
+    removeItem,
     removeFile,
     listContractItems: () => store.getState().items.filter((item) => item.contractId),
 

@@ -46,8 +46,9 @@ export function createUploads({ api, records, files, transfers, pendingFiles, ca
         records.getRecord('attachments', item.id) ?? (await transferFile(item, signal));
       if (signal.aborted) throw Object.assign(new Error('Cancelled'), { name: 'AbortError' });
       await onUploaded(item.id);
-      if (await files.getFileInfo(item.path)) await cache.addFile(attachment, item.path);
-      await pendingFiles.removeFile(item.id);
+      // A viewer or player may be reading the file, so it moves to the cache at the next launch.
+      await cache.addFile(attachment, item.path);
+      await pendingFiles.removeItem(item.id);
       setUpload(item.id, null);
       return attachment;
     } catch (error) {

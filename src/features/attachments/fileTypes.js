@@ -51,6 +51,9 @@ export function guessMime({ name, mime }) {
   return type?.mime ?? mime ?? 'application/octet-stream';
 }
 
+/** Returns the id in a path that ends with the result of `getStoredFileName`. */
+export const getStoredFileId = (path) => splitExtension(path.split('/').at(-1)).stem;
+
 /** iOS players and previews choose their decoder by extension, so it follows the content. */
 export function getStoredFileName({ id, name, mime }) {
   return id + (findType(mime)?.extensions[0] ?? getNameExtension(name));

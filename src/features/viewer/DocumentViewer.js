@@ -17,8 +17,12 @@ function OpeningIndicator() {
   const colors = useColors();
 
   return (
-    <View className="absolute inset-0 items-center justify-center bg-surface-muted">
-      <ActivityIndicator size="large" color={colors.accentText} aria-label={t('common:loading')} />
+    <View
+      accessible
+      aria-label={t('common:loading')}
+      className="absolute inset-0 items-center justify-center bg-surface-muted"
+    >
+      <ActivityIndicator size="large" color={colors.accentText} />
     </View>
   );
 }
@@ -27,8 +31,6 @@ function OpeningIndicator() {
 export function DocumentViewer({ attachment, format, file, onRetry }) {
   const { DocumentView } = useServices().viewer;
   const colors = useColors();
-  // The file moves when its upload ends, which must not reopen it.
-  const [uri] = useState(file.uri);
   const [isFinding, setIsFinding] = useState(false);
   const { state, send, submitPassword, viewProps } = useDocumentPage(format);
   const { status, sheet } = state;
@@ -56,7 +58,7 @@ export function DocumentViewer({ attachment, format, file, onRetry }) {
         <ViewerHeader attachment={attachment} onFind={isOpen && (() => setIsFinding(true))} />
       )}
       <View className="flex-1 bg-surface-muted">
-        <DocumentView uri={uri} backgroundColor={colors.surfaceMuted} {...viewProps} />
+        <DocumentView uri={file.uri} backgroundColor={colors.surfaceMuted} {...viewProps} />
         {status === 'opening' && <OpeningIndicator />}
         {(status === 'locked' || status === 'unlocking') && (
           <PasswordForm

@@ -23,7 +23,7 @@ function MatchCount({ matchNumber, matchCount, isSearching }) {
       variant="caption"
       color={hasNoMatch ? 'danger' : 'textMuted'}
       isTabular
-      aria-live="polite"
+      accessibilityLiveRegion="polite"
       aria-label={hasNoMatch ? t('common:noMatch.title') : undefined}
     >
       {isSearching ? `${position}…` : position}

@@ -48,19 +48,15 @@ function ZoomableImage({ uri, label, onError }) {
 }
 
 export function ImageViewer({ attachment, file }) {
-  const [failedUri, setFailedUri] = useState(null);
+  const [hasFailed, setHasFailed] = useState(false);
 
   return (
     <>
       <ViewerHeader attachment={attachment} />
-      {failedUri === file.uri ? (
+      {hasFailed ? (
         <ProblemState attachment={attachment} reason="damaged" />
       ) : (
-        <ZoomableImage
-          uri={file.uri}
-          label={attachment.name}
-          onError={() => setFailedUri(file.uri)}
-        />
+        <ZoomableImage uri={file.uri} label={attachment.name} onError={() => setHasFailed(true)} />
       )}
     </>
   );

@@ -26,7 +26,7 @@ function CellValue({ reference, text }) {
         {reference}
       </Text>
       <ScrollView className="max-h-32 flex-1">
-        <Text selectable aria-live="polite">
+        <Text selectable accessibilityLiveRegion="polite">
           {text}
         </Text>
       </ScrollView>
