@@ -69,3 +69,22 @@ test('deleted client', async ({ page, openEmptyTeam, translate, capture }) => {
   await expect(page.getByText(translate('common:missingRecord.title'))).toBeVisible();
   await capture('record-deleted');
 });
+
+test('rejected edit', async ({ page, phone, apiUrl, demoTeam, openApp, translate, capture }) => {
+  const { id } = findClient(demoTeam, 'Atelier Nube');
+  await openApp(`/clients/${id}/edit`);
+  await page.getByTestId('notes').fill('Send the quote on Monday.');
+  await phone.goOffline();
+  await page.getByTestId('submit').click();
+  await page.request.delete(`${apiUrl}/records/clients/${id}`, {
+    headers: { Authorization: `Bearer ${demoTeam.sessions[1].token}` },
+  });
+  await phone.goOnline();
+
+  await page.getByRole('button', { name: translate('sync:notice.review') }).click();
+  await expect(page.getByText(translate('sync:reasons.deleted'))).toBeVisible();
+  await capture('sync-rejected');
+
+  await page.getByRole('button', { name: translate('sync:correct') }).click();
+  await capture('client-form-deleted');
+});

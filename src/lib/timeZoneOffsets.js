@@ -7,15 +7,25 @@ const SECOND_MS = 1000;
 // No time zone changes its offset twice within this length.
 const INTERVAL_MS = 6 * DAY_MS;
 
+const WALL_CLOCK_OPTIONS = {
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+  second: 'numeric',
+  hour12: false,
+};
+
+function createWallClockFormatter(timeZone) {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...WALL_CLOCK_OPTIONS, timeZone });
+  } catch {
+    // A teammate's zone can be newer than this phone's zone data. The phone's own is the closest.
+    return new Intl.DateTimeFormat('en-US', WALL_CLOCK_OPTIONS);
+  }
+}
+
 function createOffsetReader(timeZone) {
-  const formatter = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    day: 'numeric',
-    hour: 'numeric',
-    minute: 'numeric',
-    second: 'numeric',
-    hour12: false,
-  });
+  const formatter = createWallClockFormatter(timeZone);
   return (timestamp) => {
     const utc = new Date(timestamp);
     const [day, hour, minute, second] = formatter.format(utc).match(/\d+/g).map(Number);

@@ -65,3 +65,11 @@ test('converts an existing local time to an instant with that local time', () =>
   });
   fc.assert(property, PROPERTY_OPTIONS);
 });
+
+test("reads a zone that the phone does not know as the phone's own", () => {
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+
+  expect(toInstant('2027-03-10', '09:00', 'Europe/Unknown')).toBe(
+    toInstant('2027-03-10', '09:00', timeZone),
+  );
+});

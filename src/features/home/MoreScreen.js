@@ -21,7 +21,7 @@ function ProfileRow() {
     <ListRow
       leading={<Avatar name={member?.name} tone="accent" />}
       title={t('home:more.profile')}
-      subtitle={member && `${member.name} · ${t(`home:more.roles.${member.role}`)}`}
+      subtitle={member && `${member.name} · ${t(`team:roles.${member.role}`)}`}
       onPress={() => router.push('/profile')}
     />
   );

@@ -7,6 +7,8 @@ import { useRuntime } from '../../sync/RuntimeContext';
 import { TASKS_BY_PROJECT } from './taskIndexes';
 import { getProgress, isTaskOverdue } from './taskRules';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** Returns a project's `tasks`, and the figures and text that describe its progress. */
 export function useProjectSummary(project) {
   const { t } = useTranslation();
@@ -27,12 +29,14 @@ export function useProjectSummary(project) {
       : t('projects:summary.due', { date });
   }
 
+  // A narrow card then wraps at the separator, not inside the date.
+  const stateText = describeState()?.replaceAll(' ', NO_BREAK_SPACE);
   const countText = t('projects:summary.tasks', { count: totalCount, doneCount });
   return {
     tasks,
     overdueCount,
     percent,
     percentText: formatPercent(percent),
-    summaryText: [countText, describeState()].filter(Boolean).join(' · '),
+    summaryText: [countText, stateText].filter(Boolean).join(' · '),
   };
 }
