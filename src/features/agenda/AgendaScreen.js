@@ -1,11 +1,13 @@
+import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import User from 'lucide-react-native/icons/user';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AddButton } from '../../components/AddButton';
-import { ChipOptions } from '../../components/Chip';
+import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SyncNotice } from '../../components/SyncNotice';
@@ -54,11 +56,6 @@ export function AgendaScreen() {
     setIsList(!isList);
   }
 
-  const filterOptions = [
-    { value: false, label: t('agenda:filter.everyone') },
-    { value: true, label: t('agenda:filter.mine') },
-  ];
-
   return (
     <Screen testID="agenda-screen">
       <AgendaHeader
@@ -69,8 +66,13 @@ export function AgendaScreen() {
         onToggleView={toggleView}
       />
       <View className="flex-row items-center px-4 pb-1.5">
-        <View className="flex-1 flex-row flex-wrap gap-x-2">
-          <ChipOptions options={filterOptions} value={isOwnOnly} onChange={setIsOwnOnly} />
+        <View className="flex-1 flex-row">
+          <Chip
+            icon={isOwnOnly ? Check : User}
+            label={t('agenda:onlyMine')}
+            isSelected={isOwnOnly}
+            onPress={() => setIsOwnOnly(!isOwnOnly)}
+          />
         </View>
         {!isList && (
           <>

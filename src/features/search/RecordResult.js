@@ -7,6 +7,7 @@ import ListTodo from 'lucide-react-native/icons/list-todo';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
@@ -26,6 +27,9 @@ import { PROJECTS_BY_CLIENT } from '../projects/projectIndexes';
 import { useProjectSummary } from '../projects/useProjectSummary';
 import { useTaskDue } from '../projects/useTaskDue';
 import { ResultRow } from './ResultRow';
+
+const DIGIT_WIDTH = 9;
+const MAX_AMOUNT_FRACTION = 0.3;
 
 const useClientName = (record) => useRecord('clients', record?.clientId)?.name;
 
@@ -131,9 +135,17 @@ function ContractResult({ result, record: contract }) {
 function TransactionResult({ result, record: transaction }) {
   const { formatMoney } = useFormatters();
   const formatDay = useDayFormatter();
+  const { width, fontScale } = useWindowDimensions();
   const { amount, currency } = transaction;
   const isIncome = transaction.type === 'income';
   const [icon, tone] = isIncome ? [ArrowDownLeft, 'success'] : [ArrowUpRight, 'neutral'];
+  const amountText = formatMoney(isIncome ? amount : `-${amount}`, currency, { signed: true });
+  const fitsBeside = amountText.length * DIGIT_WIDTH * fontScale < width * MAX_AMOUNT_FRACTION;
+  const amountLabel = (
+    <Text weight="bold" color={isIncome ? 'success' : 'text'} isTabular>
+      {amountText}
+    </Text>
+  );
 
   return (
     <ResultRow
@@ -141,12 +153,8 @@ function TransactionResult({ result, record: transaction }) {
       leading={<IconCircle icon={icon} tone={tone} />}
       title={transaction.category}
       names={[useClientName(transaction)]}
-      facts={[formatDay(transaction.date)]}
-      trailing={
-        <Text weight="bold" color={isIncome ? 'success' : 'text'} isTabular>
-          {formatMoney(isIncome ? amount : `-${amount}`, currency, { signed: true })}
-        </Text>
-      }
+      facts={[!fitsBeside && amountText, formatDay(transaction.date)]}
+      trailing={fitsBeside ? amountLabel : undefined}
     />
   );
 }

@@ -1,12 +1,11 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Avatar } from '../../../components/Avatar';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
-import { Text } from '../../../components/Text';
 import { openRecord } from '../../../navigation/navigation';
 import { useFormatters } from '../../../settings/hooks';
 import { useRecord } from '../../../sync/hooks';
@@ -15,52 +14,15 @@ import { EventStatusIcon } from '../EventStatusIcon';
 import { isWeekly } from '../occurrences';
 import { openOccurrence } from '../openOccurrence';
 import { useEventFormatters } from '../useEventFormatters';
-import { fillsDay } from './agendaDays';
+import { TimeColumn, useDayTimes, useTimeColumnWidth } from './TimeColumn';
 
-const MAX_TIME_FONT_SCALE = 1.3;
 // ListRow pads a leading control this much less than other leading content.
 const CONTROL_PADDING_DIFFERENCE = 20;
 
 const joinDetails = (details) => details.filter(Boolean).join(' · ');
 
-function useTimeColumnWidth() {
-  const { formatClockTime } = useFormatters();
-  const { fontScale } = useWindowDimensions();
-  const hasDayPeriod = formatClockTime('22:00').length > '22:00'.length;
-  return (hasDayPeriod ? 76 : 54) * Math.min(Math.max(fontScale, 1), MAX_TIME_FONT_SCALE);
-}
-
-function TimeColumn({ occurrence, date }) {
-  const { t } = useTranslation();
-  const { formatTime } = useFormatters();
-  const width = useTimeColumnWidth();
-  const { start, end, firstDate, lastDate } = occurrence;
-
-  function getLines() {
-    if (fillsDay(occurrence, date)) return { label: t('common:dates.allDay') };
-    if (date > firstDate) return { time: formatTime(end), caption: t('agenda:day.ends') };
-    if (date < lastDate) return { time: formatTime(start), caption: t('agenda:day.starts') };
-    return { time: formatTime(start), caption: start === end ? null : formatTime(end) };
-  }
-
-  const { label, time, caption } = getLines();
-  const textProps = { isTabular: true, maxFontSizeMultiplier: MAX_TIME_FONT_SCALE };
-  return (
-    <View style={{ width }}>
-      <Text variant={time ? 'body' : 'caption'} weight="bold" {...textProps}>
-        {time ?? label}
-      </Text>
-      {Boolean(caption) && (
-        <Text variant="caption" color="textMuted" numberOfLines={1} {...textProps}>
-          {caption}
-        </Text>
-      )}
-    </View>
-  );
-}
-
 // An occurrence can be rebuilt with the same content, which follows from these values.
-const showSameOccurrence = (left, right) =>
+const showsSameOccurrence = (left, right) =>
   left.date === right.date &&
   left.occurrence.event === right.occurrence.event &&
   left.occurrence.id === right.occurrence.id &&
@@ -69,26 +31,31 @@ const showSameOccurrence = (left, right) =>
 
 const EventRow = memo(function EventRow({ occurrence, date }) {
   const { formatDayPosition, formatWeekdays } = useEventFormatters();
+  const width = useTimeColumnWidth();
+  const times = useDayTimes(occurrence, date);
   const { event } = occurrence;
   const client = useRecord('clients', event.clientId);
   const repeat = isWeekly(event) && !client && formatWeekdays(event.repeatWeekdays, 'short');
+  const details = joinDetails([formatDayPosition(occurrence, date), client?.name, repeat]);
 
   return (
     <ListRow
-      leading={<TimeColumn occurrence={occurrence} date={date} />}
+      leading={width && <TimeColumn width={width} times={times} />}
       title={event.title}
       titleLineCount={2}
-      subtitle={joinDetails([formatDayPosition(occurrence, date), client?.name, repeat])}
+      subtitle={width ? details : joinDetails([times.text, details])}
+      lineCount={width ? 1 : 2}
       trailing={<EventStatusIcon event={event} />}
       onPress={() => openOccurrence(occurrence)}
     />
   );
-}, showSameOccurrence);
+}, showsSameOccurrence);
 
 const DueTaskRow = memo(function DueTaskRow({ task }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const width = useTimeColumnWidth() + CONTROL_PADDING_DIFFERENCE;
+  const columnWidth = useTimeColumnWidth();
+  const width = columnWidth && columnWidth + CONTROL_PADDING_DIFFERENCE;
   const project = useRecord('projects', task.projectId);
   const assignee = useRecord('members', task.assigneeUid);
   const dueTime = !task.dueAllDay && formatTime(task.dueDate);

@@ -61,14 +61,15 @@ function useWhenTexts(occurrence) {
       time: formatClockTime(homeTime),
       place: formatTimeZone(event.timeZone),
     });
-  if (dayCount === 1)
+  if (dayCount === 1) {
     return { dates: formatLongDate(firstDate), times: formatTimeRange(occurrence), zone };
+  }
 
   const formatBound = (date, instant) =>
     formatLongDate(date) + (event.allDay ? '' : `, ${formatTime(instant)}`);
   const length = t('agenda:detail.dayCount', { count: dayCount });
   return {
-    dates: `${formatBound(firstDate, start)} –\n${formatBound(lastDate, end)}`,
+    dates: `${formatBound(firstDate, start)}\u00a0–\n${formatBound(lastDate, end)}`,
     times: event.allDay ? `${t('common:dates.allDay')} · ${length}` : null,
     zone,
   };

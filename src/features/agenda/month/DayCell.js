@@ -31,8 +31,9 @@ function DayMarks({ dotCount, taskCount, contractCount }) {
 
 function getNumberStyle({ isSelected, isToday, isInMonth }) {
   if (isToday && isSelected) return { background: 'bg-accent', color: 'onAccent', weight: 'bold' };
-  if (isSelected)
+  if (isSelected) {
     return { background: 'bg-surface-inverse', color: 'onSurfaceInverse', weight: 'bold' };
+  }
   if (isToday) return { background: 'bg-accent-container', color: 'accentText', weight: 'bold' };
   return isInMonth
     ? { background: 'bg-transparent', color: 'text', weight: 'semibold' }
