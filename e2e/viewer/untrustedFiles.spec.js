@@ -12,8 +12,8 @@ const MEBIBYTE = 1024 * 1024;
 
 const checkHasRun = (page) => page.evaluate(() => window.hasRun === true);
 
-function buildExpandingDocx(byteCount) {
-  return buildIllustratedDocx({ extraParts: { 'word/padding.xml': new Uint8Array(byteCount) } });
+function buildExpandingDocx(byteCount, path = 'word/media/padding.bmp') {
+  return buildIllustratedDocx({ extraParts: { [path]: new Uint8Array(byteCount) } });
 }
 
 /** Rewrites every 32-bit field that holds `realSize`. */
@@ -102,7 +102,13 @@ test('refuses an archive that expands past the limit', async ({ viewer }) => {
   expect(outcome).toEqual({ type: 'failed', reason: 'tooLarge' });
 });
 
-test('refuses it when it declares a small size', async ({ viewer }) => {
+test('refuses a DOCX file with more XML than it can lay out', async ({ viewer }) => {
+  const outcome = await viewer.open(buildExpandingDocx(7 * MEBIBYTE, 'word/padding.xml'), 'docx');
+
+  expect(outcome).toEqual({ type: 'failed', reason: 'tooLarge' });
+});
+
+test('refuses an expanding archive that declares a small size', async ({ viewer }) => {
   const byteCount = 70 * MEBIBYTE + 12_345;
   const archive = declareFalseSize(await buildExpandingDocx(byteCount), byteCount);
 

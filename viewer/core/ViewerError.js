@@ -1,4 +1,4 @@
-/** `reason` is 'interrupted', 'tooLarge', 'encrypted' or 'empty'. Other errors mean 'damaged'. */
+/** `reason` is a key of `PROBLEMS` in the app's FileStates.js. Other errors mean 'damaged'. */
 export class ViewerError extends Error {
   constructor(reason, message) {
     super(message);

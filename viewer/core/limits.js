@@ -9,6 +9,8 @@ export const limits = {
   // How far the content of an archive may exceed the size of its file.
   documentExpansionBytes: 64 * MEBIBYTE,
   workbookExpansionBytes: 128 * MEBIBYTE,
+  // A DOCX file is laid out whole, in a time that grows with its XML.
+  docxXmlBytes: 6 * MEBIBYTE,
   rowCount: 1_048_576,
   columnCount: 16_384,
   pageCount: 10_000,

@@ -2,6 +2,7 @@ import { renderAsync } from 'docx-preview';
 
 import { createSurface } from '../core/createSurface';
 import { createElement } from '../core/dom';
+import { assertWithinLimit } from '../core/limits';
 import { createStaticHighlighter } from '../find/createHighlighter';
 import { fitToWidth } from './fitToWidth';
 import { inflateArchive } from './inflateArchive';
@@ -17,8 +18,16 @@ const RENDER_OPTIONS = {
   renderAltChunks: false,
 };
 
+function checkArchiveSize(bytes) {
+  let xmlByteCount = 0;
+  return inflateArchive(bytes, 'documentExpansionBytes', (name, chunk) => {
+    if (/\.xml$/i.test(name)) xmlByteCount += chunk.length;
+    assertWithinLimit(xmlByteCount, 'docxXmlBytes');
+  });
+}
+
 export async function openDocx(bytes, { fontScale }) {
-  await inflateArchive(bytes, 'documentExpansionBytes');
+  await checkArchiveSize(bytes);
   const body = createElement('div', { className: 'docx-body' });
   const styles = createElement('div');
   await renderAsync(bytes, body, styles, RENDER_OPTIONS);

@@ -22,6 +22,7 @@ import { useShareAttachment } from '../attachments/hooks';
 const PROBLEMS = {
   damaged: { icon: FileX, tone: 'danger' },
   unplayable: { icon: FileX, tone: 'danger' },
+  encoding: { icon: FileX, tone: 'warning' },
   empty: { icon: File, tone: 'neutral' },
   encrypted: { icon: Lock, tone: 'warning' },
   tooLarge: { icon: Scaling, tone: 'warning' },
