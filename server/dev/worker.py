@@ -2,6 +2,7 @@
 
 import subprocess
 import sys
+import warnings
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from pathlib import Path
@@ -33,4 +34,6 @@ def run_worker_process() -> Iterator[None]:
 
 
 if __name__ == "__main__":
+    # CI and development containers run as root. In production the warning stays.
+    warnings.filterwarnings("ignore", "You're running the worker with superuser privileges")
     run_worker(DevSettings())

@@ -27,6 +27,8 @@ def create_celery(settings: Settings) -> Celery:
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
         broker_transport_options={"socket_connect_timeout": REDIS_TIMEOUT_SECONDS},
+        # No task is acknowledged late, so this only ends a deprecation warning at each outage.
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         worker_enable_remote_control=False,
         worker_prefetch_multiplier=1,
     )
