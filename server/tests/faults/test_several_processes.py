@@ -115,6 +115,7 @@ async def test_each_mail_is_sent_once(deployment, owner_api):
 
     for team_id, mail_id in mail_keys:
         trigger_repeatedly(deployment, "mail.send", team_id=team_id, mail_id=mail_id)
+    await wait_until(lambda: all(map(inbox.list_mails, recipients)))
     await finish_jobs(deployment, workers)
 
     assert [len(inbox.list_mails(recipient)) for recipient in recipients] == [1] * len(recipients)
@@ -127,6 +128,7 @@ async def test_periodic_job_runs_once_in_each_period(deployment):
 
     for name in intervals:
         trigger_repeatedly(deployment, name)
+    await wait_until(lambda: len(deployment.postgres.execute("TABLE job_runs")) == len(intervals))
     await finish_jobs(deployment, workers)
 
     runs = deployment.postgres.execute("SELECT name, started_at FROM run_history")

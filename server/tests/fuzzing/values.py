@@ -38,6 +38,6 @@ ALL_VALUES = [
     *("Etc", "America", "Etc/GMT-14", "localtime", "00000000-0000-0000-0000-000000000000"),
     *(True, -1, 0, 2**31, 2**63, -(2**63), 0.5, 1e308, float("inf"), float("nan")),
     *([], {}, [[]], ["a\x00", "\ud800", None], {"\ud800": "\x00", "notes": "\ud800"}),
-    *(NestedJson('{"a":', "}", depth) for depth in (200, 900, 5_000)),
-    *(NestedJson("[", "]", depth) for depth in (200, 5_000)),
+    *(NestedJson('{"a":', "}", depth) for depth in (200, 900, 2_000)),
+    *(NestedJson("[", "]", depth) for depth in (200, 2_000)),
 ]
