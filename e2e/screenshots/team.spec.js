@@ -59,3 +59,9 @@ test('invitation', async ({ page, apiUrl, openEmptyTeam, capture }) => {
   await expect(page.getByRole('link')).toHaveAttribute('href', /^cartera:\/\/sign-up/);
   await capture('team-invite-page');
 });
+
+test('invite link on a signed-in phone', async ({ page, openApp, translate, capture }) => {
+  await openApp('/invite?code=ABCD2345');
+  await expect(page.getByText(translate('team:inviteLink.title'))).toBeVisible();
+  await capture('team-invite-link');
+});

@@ -37,7 +37,7 @@ def compose_invite_page(invite_code: str, *, locales: list[str]) -> str:
         title=translate("invitePage.title"),
         introduction=translate("invitePage.introduction"),
         code=split_code(invite_code),
-        link=Link(translate("invitePage.link"), f"cartera://sign-up?inviteCode={invite_code}"),
+        link=Link(translate("invitePage.link"), f"cartera://invite?code={invite_code}"),
         footer=translate("invitePage.footer"),
     )
     return render_html(content)

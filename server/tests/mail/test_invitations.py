@@ -23,7 +23,7 @@ async def test_invitation_links_to_a_page_that_opens_sign_up(mailbox, owner_api,
 
     page = await anonymous_api.get(re.search(r'href="(http[^"]+)"', mail.html)[1])
 
-    assert f'href="cartera://sign-up?inviteCode={owner_api.team["inviteCode"]}"' in page.text
+    assert f'href="cartera://invite?code={owner_api.team["inviteCode"]}"' in page.text
 
 
 async def test_invitation_is_in_the_chosen_language(mailbox, owner_api):

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildTestLogin } from '../../../dev/testing/createTestPhone';
 import { renderApp } from '../../../dev/testing/renderApp';
@@ -10,14 +10,7 @@ import {
   signUpMember,
   signUpOwner,
 } from '../../../dev/testing/testSessions';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function enterText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
+import { enterText, pressButton } from '../../../dev/testing/userActions';
 
 async function findCurrentCode({ session }) {
   const code = await getInviteCode(session);
@@ -96,7 +89,7 @@ test('transferring the ownership closes Team settings and forgets the code', asy
   await pressButton('Transfer ownership');
   await screen.findByText('Luis Vega now owns the team');
 
-  expect(screen.getByText('Only for the owner')).toBeOnTheScreen();
+  expect(app.getPathname()).toBe('/profile');
   expect(app.runtime.team.store.getState().inviteCode).toBeNull();
 });
 
@@ -105,6 +98,27 @@ test('a member is not offered Team settings', async () => {
 
   expect(await screen.findByText('Member · Estudio Norte')).toBeOnTheScreen();
   expect(screen.queryByText('Team settings')).toBeNull();
+});
+
+test('a member who follows a link to Team settings is told that they are for the owner', async () => {
+  await renderApp({ path: '/team', session: await signUpMember(await signUpOwner()) });
+
+  expect(await screen.findByText('Only for the owner')).toBeOnTheScreen();
+});
+
+test.each([
+  ['/team', /^Export all data/],
+  ['/team/delete', /^Export a copy first/],
+])('the export row of %s shares the archive', async (path, name) => {
+  const app = await renderApp({ path });
+
+  await pressButton(name);
+
+  await waitFor(() =>
+    expect(app.services.sharing.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ mime: 'application/zip' }),
+    ),
+  );
 });
 
 test('an invitation is mailed in the chosen language', async () => {
@@ -143,13 +157,25 @@ test('a mistyped team name deletes nothing', async () => {
 });
 
 test('an invite link opens sign-up with the code filled in', async () => {
-  await renderApp({ isSignedIn: false, path: '/sign-up?inviteCode=ABCD2345' });
+  await renderApp({ isSignedIn: false, path: '/invite?code=ABCD2345' });
 
   expect(await screen.findByLabelText('Invite code')).toHaveDisplayValue('ABCD2345');
 });
 
-test('an invite link opens Home on a phone that is signed in', async () => {
-  await renderApp({ path: '/sign-up?inviteCode=ABCD2345' });
+test('an invite link on a signed-in phone explains itself, and lets the user stay', async () => {
+  await renderApp({ path: '/invite?code=ABCD2345' });
+  await screen.findByText(/You are signed in to Estudio Norte/);
+
+  await pressButton('Stay in my team');
 
   expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+});
+
+test('an invite link keeps its code through signing out', async () => {
+  await renderApp({ path: '/invite?code=ABCD2345' });
+
+  await pressButton('Sign out and join');
+  await pressButton('Sign out');
+
+  expect(await screen.findByLabelText('Invite code')).toHaveDisplayValue('ABCD2345');
 });

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useDialogs } from '../../components/DialogProvider';
@@ -42,7 +43,11 @@ export function useTeamActions() {
         message: t('team:transfer.message'),
         confirmLabel: t('team:transfer.confirm'),
         successMessage: t('team:transfer.done', { name }),
-        action: () => team.transferOwnership(uid),
+        async action() {
+          await team.transferOwnership(uid);
+          // Team settings are now closed to this user.
+          router.dismissTo('/profile');
+        },
       }),
   };
 }
