@@ -16,3 +16,8 @@ export class NetworkError extends Error {
     this.name = 'NetworkError';
   }
 }
+
+/** Whether `error` is the outcome of a request, and not a fault in the app or on the phone. */
+export function isRequestError(error) {
+  return error instanceof ApiError || error instanceof NetworkError;
+}

@@ -22,6 +22,7 @@ import { useFormatters, useLocaleSettings, useToday } from '../../settings/hooks
 import { useDayFormatter } from '../../settings/useDayFormatter';
 import { useRuntime } from '../../sync/RuntimeContext';
 import { describeLatestMessage } from './conversationText';
+import { getUnreadCount } from './createReadState';
 import { useCorrespondent } from './hooks';
 import { StatusIcon } from './StatusIcon';
 
@@ -35,7 +36,7 @@ function useTimeText(instant) {
 }
 
 /** An unsent message or a draft comes before the latest message, since it needs the user. */
-function usePreview({ id, latestMessage, unread }) {
+function usePreview({ id, latestMessage }, isUnread) {
   const { t } = useTranslation();
   const { outbox, drafts } = useRuntime().chat;
   const draft = useStore(drafts.store, (state) => state[id]?.trim());
@@ -43,7 +44,7 @@ function usePreview({ id, latestMessage, unread }) {
     items.findLast((item) => item.conversationId === id),
   );
 
-  if (draft && !unsentMessage && unread === 0) {
+  if (draft && !unsentMessage && !isUnread) {
     return { text: t('chat:list.draft', { text: draft.replace(/\s+/g, ' ') }) };
   }
   const message = unsentMessage ?? latestMessage;
@@ -54,11 +55,10 @@ function usePreview({ id, latestMessage, unread }) {
   };
 }
 
-function useReadStateOption({ id, unread }) {
+function useReadStateOption(id, isUnread) {
   const { t } = useTranslation();
   const { markRead, markUnread } = useRuntime().chat;
   const runGuarded = useGuardedAction();
-  const isUnread = unread > 0;
 
   return {
     icon: isUnread ? MessageCircleCheck : MessageSquareDot,
@@ -72,12 +72,14 @@ export const ConversationRow = memo(function ConversationRow({ conversation }) {
   const { showMenu } = useDialogs();
   const { name, avatarName } = useCorrespondent(conversation);
   const timeText = useTimeText(conversation.lastMessageAt);
-  const preview = usePreview(conversation);
-  const option = useReadStateOption(conversation);
-  const isUnread = conversation.unread > 0;
+  const { readMarks } = useRuntime().chat;
+  const unreadCount = useStore(readMarks, (marks) => getUnreadCount(conversation, marks));
+  const isUnread = unreadCount > 0;
+  const preview = usePreview(conversation, isUnread);
+  const option = useReadStateOption(conversation.id, isUnread);
   const labelParts = [
     name,
-    isUnread && t('chat:list.unreadCount', { count: conversation.unread }),
+    isUnread && t('chat:list.unreadCount', { count: unreadCount }),
     preview.text,
     preview.status && t(`chat:status.${preview.status}`),
     timeText,
@@ -123,7 +125,7 @@ export const ConversationRow = memo(function ConversationRow({ conversation }) {
           >
             {preview.text}
           </Text>
-          {isUnread && <CountBadge count={conversation.unread} />}
+          {isUnread && <CountBadge count={unreadCount} />}
         </View>
       </View>
     </Touchable>

@@ -1,6 +1,7 @@
 import { createDrafts } from './createDrafts';
 import { createHistories } from './createHistories';
 import { createOutbox } from './createOutbox';
+import { createReadState } from './createReadState';
 
 /** Builds `runtime.chat`: message histories, unsent messages, drafts and read state. */
 export function createChatManager(core) {
@@ -13,33 +14,28 @@ export function createChatManager(core) {
   const histories = createHistories(core);
   const outbox = createOutbox(core, { histories, getIsConnected: () => isConnected });
   const drafts = createDrafts(core);
+  const readState = createReadState(core);
 
   /** Returns the conversation that the user is looking at, or null. */
   const getOpenConversationId = () => (isAppActive ? shownConversationId : null);
-
-  async function postReadState(path, id) {
-    await api.request('POST', path, { params: { path: { id } } });
-    await sync.run();
-  }
-
-  const markRead = (id) => postReadState('/conversations/{id}/read', id);
 
   async function markUnread(id) {
     const wasShown = shownConversationId === id;
     // Otherwise the sync that follows would mark it as read again.
     if (wasShown) shownConversationId = null;
     try {
-      await postReadState('/conversations/{id}/unread', id);
+      await readState.markUnread(id);
     } catch (error) {
       if (wasShown) shownConversationId ??= id;
       throw error;
     }
   }
 
+  /** A conversation counts as read only once its latest message is on the phone. */
   function markOpenConversationRead() {
-    const id = getOpenConversationId();
-    // After a failure, the next sync tries again.
-    if (id && records.getRecord('conversations', id)?.unread > 0) markRead(id).catch(() => {});
+    const conversation = records.getRecord('conversations', getOpenConversationId());
+    if (conversation && histories.hasLatestMessage(conversation))
+      readState.markRead(conversation.id);
   }
 
   /** Called while a conversation's screen is in front. Returns the function that ends that. */
@@ -53,7 +49,9 @@ export function createChatManager(core) {
 
   // Hints are lost while the socket is down, and a sync follows each reconnection.
   function handleSyncCompletion({ hasFailed }) {
-    if (hasFailed || !getOpenConversationId()) return;
+    if (hasFailed) return;
+    readState.pushMarks();
+    if (!getOpenConversationId()) return;
     histories.refresh(shownConversationId);
     markOpenConversationRead();
   }
@@ -77,6 +75,7 @@ export function createChatManager(core) {
     unsubscribeFunctions = [
       services.connectivity.subscribe((value) => (isConnected = value)),
       services.appState.subscribe((value) => (isAppActive = value)),
+      histories.subscribe(markOpenConversationRead),
       sync.subscribeToCompletion(handleSyncCompletion),
       updates.subscribe(({ type, conversationId }) => {
         if (type === 'message') histories.refresh(conversationId);
@@ -88,12 +87,13 @@ export function createChatManager(core) {
     histories,
     outbox,
     drafts,
+    readMarks: readState.store,
     getOpenConversationId,
     showConversation,
-    markRead,
+    markRead: readState.markRead,
     markUnread,
     retryMessage,
-    load: () => Promise.all([histories.load(), outbox.load(), drafts.load()]),
+    load: () => Promise.all([histories.load(), outbox.load(), drafts.load(), readState.load()]),
     start,
     stop,
   };

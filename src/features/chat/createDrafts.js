@@ -1,4 +1,4 @@
-import { createPersistedStore } from './createPersistedStore';
+import { createPersistedStore } from '../../sync/createPersistedStore';
 
 /** `store` maps a conversation's id to the text that was typed in it and not sent. */
 export function createDrafts(core) {

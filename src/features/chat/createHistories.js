@@ -1,6 +1,7 @@
 import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/query-persist-client-core';
 
 import { createHistoryStorage } from './createHistoryStorage';
+import limits from '../../api/limits.json';
 import {
   addMessage,
   appendOlderPage,
@@ -12,7 +13,18 @@ import {
 const FORMAT_VERSION = '1';
 const PAGE_SIZE = 50;
 
-const getQueryKey = (conversationId) => ['messages', conversationId];
+const QUERY_NAME = 'messages';
+
+const getQueryKey = (conversationId) => [QUERY_NAME, conversationId];
+
+/** A refresh reaches back to the oldest loaded reply whose ticks can still change. */
+function getRefreshSize(history) {
+  const recentMessages = history?.items.slice(0, limits.messagePageMax) ?? [];
+  const index = recentMessages.findLastIndex(
+    ({ direction, status }) => direction === 'out' && status !== 'read',
+  );
+  return Math.max(index + 1, PAGE_SIZE);
+}
 
 function serializeQuery({ state, ...query }) {
   const { data, dataUpdatedAt, errorUpdatedAt } = state;
@@ -43,11 +55,23 @@ export function createHistories(core) {
       params: { path: { id }, query: { before, limit } },
     });
 
+  function hasLatestMessage({ id, latestMessage }) {
+    if (!latestMessage) return true;
+    return getHistory(id)?.items.some((message) => message.id === latestMessage.id) ?? false;
+  }
+
+  /** Calls `listener` when a history has changed. Returns the unsubscriber. */
+  function subscribe(listener) {
+    return queryClient.getQueryCache().subscribe(({ action, query }) => {
+      if (action?.type === 'success' && query.queryKey[0] === QUERY_NAME) listener();
+    });
+  }
+
   function getQueryOptions(id) {
     return {
       queryKey: getQueryKey(id),
       async queryFn() {
-        const page = await fetchPage(id);
+        const page = await fetchPage(id, undefined, getRefreshSize(getHistory(id)));
         return mergeNewestPage(getHistory(id), page);
       },
       persister: persister.persisterFn,
@@ -86,14 +110,16 @@ export function createHistories(core) {
     load,
     getQueryOptions,
     getHistory,
+    hasLatestMessage,
+    subscribe,
     refresh,
     addMessage: (message) => applyResponse(message, addMessage),
     replaceMessage: (message) => applyResponse(message, replaceMessage),
 
     /** Loads a conversation before it is opened, unless its latest message is already here. */
-    async prefetch({ id, latestMessage }) {
-      if (!latestMessage || getHistory(id)?.items[0]?.id === latestMessage.id) return;
-      await queryClient.prefetchQuery(getQueryOptions(id));
+    async prefetch(conversation) {
+      if (hasLatestMessage(conversation)) return;
+      await queryClient.prefetchQuery(getQueryOptions(conversation.id));
     },
 
     async loadOlderPage(id, limit) {

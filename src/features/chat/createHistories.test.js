@@ -91,6 +91,20 @@ test('downloads an older message again while its status can still change', async
   expect(phone.getHistory().items.at(-2)).toMatchObject({ text: 'Hi', status: 'read' });
 });
 
+test('updates the ticks of a loaded message that is older than the newest page', async () => {
+  await phone.chat.outbox.send(phone.conversationId, { kind: 'text', text: 'Hi' });
+  const reply = phone.standIn.getMessages(phone.conversationId)[0];
+  reply.status = 'sent';
+  receiveMessages(60);
+  await phone.openConversation();
+  await loadOlderPage();
+  reply.status = 'read';
+
+  await refresh();
+
+  expect(phone.getHistory().items.at(-2)).toMatchObject({ text: 'Hi', status: 'read' });
+});
+
 test('shows the stored history after a restart with no connection', async () => {
   await phone.openConversation();
   await waitForTimers();

@@ -1,4 +1,4 @@
-import { createPersistedStore } from './createPersistedStore';
+import { createPersistedStore } from '../../sync/createPersistedStore';
 
 const MAX_STORED_HISTORY_COUNT = 100;
 

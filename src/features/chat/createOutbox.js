@@ -1,7 +1,7 @@
-import { ApiError, NetworkError } from '../../api/errors';
+import { isRequestError, NetworkError } from '../../api/errors';
 import { memoize } from '../../lib/memoize';
 import { createSerialExecutor } from '../../sync/createSerialExecutor';
-import { createPersistedStore } from './createPersistedStore';
+import { createPersistedStore } from '../../sync/createPersistedStore';
 import { getErrorCode } from './errorCodes';
 
 function markInterrupted({ items }) {
@@ -53,8 +53,8 @@ export function createOutbox(core, { histories, getIsConnected }) {
       await removeItem(id);
     } catch (error) {
       if (!getItem(id)) return;
-      const isExpected = error instanceof ApiError || error instanceof NetworkError;
-      if (!isExpected && error.name !== 'AbortError') services.crashReports.captureError(error);
+      const isExpected = isRequestError(error) || error.name === 'AbortError';
+      if (!isExpected) services.crashReports.captureError(error);
       await updateItem(id, { status: 'failed', errorCode: getErrorCode(error) });
     }
   }

@@ -1,20 +1,32 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import limits from '../../api/limits.json';
 import { useRecord, useSortedRecords, useSyncState, useTeam } from '../../sync/hooks';
 import { useRuntime } from '../../sync/RuntimeContext';
 import { UNREAD_CONVERSATIONS } from './chatIndexes';
 import { getConversationName } from './conversationText';
+import { getUnreadCount } from './createReadState';
 
 const MIN_QUERY_LENGTH = 2;
 const SEARCH_DELAY_MS = 250;
 const NO_MESSAGES = [];
 
+/** Returns the conversations with unread messages, most recent first. */
+export function useUnreadConversations() {
+  const conversations = useSortedRecords(UNREAD_CONVERSATIONS);
+  const marks = useStore(useRuntime().chat.readMarks);
+  return useMemo(
+    () => conversations.filter((conversation) => getUnreadCount(conversation, marks) > 0),
+    [conversations, marks],
+  );
+}
+
 /** Returns the number of unread messages in all conversations. */
 export function useUnreadCount() {
-  return useSortedRecords(UNREAD_CONVERSATIONS).reduce((total, { unread }) => total + unread, 0);
+  return useUnreadConversations().reduce((total, { unread }) => total + unread, 0);
 }
 
 /** Returns 'disconnected', 'connected' or 'revoked'. */

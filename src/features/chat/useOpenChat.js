@@ -12,9 +12,16 @@ import { CONVERSATIONS_BY_CONTACT, CONVERSATIONS_BY_PHONE, sortByRecency } from 
 import { useWhatsAppStatus } from './hooks';
 
 /** Returns `openWhatsAppApp(phone)`. Without that app, the link opens WhatsApp's web page. */
-export function useOpenWhatsAppApp() {
+function useOpenWhatsAppApp() {
   const openUrl = useOpenUrl();
   return (phone) => openUrl(`https://wa.me/${getDigits(phone)}`);
+}
+
+/** Returns the props of an "Open in WhatsApp" button, or null without a `phone`. */
+export function useWhatsAppAppAction(phone) {
+  const { t } = useTranslation();
+  const openWhatsAppApp = useOpenWhatsAppApp();
+  return phone ? { label: t('chat:openWhatsApp'), onPress: () => openWhatsAppApp(phone) } : null;
 }
 
 function findConversation(records, contact, phone) {

@@ -21,6 +21,7 @@ function FilePreview({ file }) {
         accessible
         accessibilityLabel={file.name}
         source={{ uri: file.uri }}
+        cachePolicy="memory"
         style={{ height: PREVIEW_HEIGHT, width: PREVIEW_HEIGHT * aspectRatio }}
       />
     );

@@ -131,12 +131,12 @@ test('disables the photo button without photo access', async () => {
 
 test('refuses a video that is too large for WhatsApp when it is picked', async () => {
   const { app } = await renderChat();
-  app.services.pickers.queuePick({ name: 'tour.mp4', mime: 'video/mp4', sizeBytes: 20_000_000 });
+  app.services.pickers.queuePick({ name: 'tour.mp4', mime: 'video/mp4', sizeBytes: 101_000_000 });
 
   await pressButton('Attach');
   await pressButton('Document or video');
 
-  expect(await screen.findByText(/“tour.mp4” is too large.*16 MB/)).toBeOnTheScreen();
+  expect(await screen.findByText(/“tour.mp4” is too large.*100 MB/)).toBeOnTheScreen();
 });
 
 test('disables the composer when the window closes while the screen is open', async () => {

@@ -3,25 +3,22 @@ import { getFileCategory } from '../../attachments/fileTypes';
 
 const OFFICE = 'application/vnd.openxmlformats-officedocument';
 
-// Photos and audio are converted before they reach WhatsApp, so any format of them will do.
-const MIMES_BY_KIND = {
-  video: ['video/mp4', 'video/3gpp'],
-  document: [
-    'application/pdf',
-    'text/plain',
-    'application/msword',
-    'application/vnd.ms-excel',
-    'application/vnd.ms-powerpoint',
-    `${OFFICE}.wordprocessingml.document`,
-    `${OFFICE}.spreadsheetml.sheet`,
-    `${OFFICE}.presentationml.presentation`,
-  ],
-};
+// Photos, audio and video are converted before they reach WhatsApp, so any format of them will do.
+const DOCUMENT_MIMES = [
+  'application/pdf',
+  'text/plain',
+  'application/msword',
+  'application/vnd.ms-excel',
+  'application/vnd.ms-powerpoint',
+  `${OFFICE}.wordprocessingml.document`,
+  `${OFFICE}.spreadsheetml.sheet`,
+  `${OFFICE}.presentationml.presentation`,
+];
 
 export const MAX_BYTES_BY_KIND = {
   image: limits.whatsappImageMaxBytes,
   audio: limits.whatsappAudioMaxBytes,
-  video: limits.whatsappVideoMaxBytes,
+  video: limits.messageVideoMaxBytes,
   document: limits.whatsappDocumentMaxBytes,
 };
 
@@ -32,7 +29,7 @@ export function getMessageKind(mime) {
 
 /** Returns why WhatsApp would refuse the file, 'unsupported' or 'tooLarge', or else null. */
 export function findFileProblem({ kind, mime, sizeBytes }) {
-  if (MIMES_BY_KIND[kind]?.includes(mime) === false) return 'unsupported';
+  if (kind === 'document' && !DOCUMENT_MIMES.includes(mime)) return 'unsupported';
   return sizeBytes > MAX_BYTES_BY_KIND[kind] ? 'tooLarge' : null;
 }
 

@@ -80,7 +80,9 @@ export function useFileSelection() {
     hasPhotoAccess: photoPermission !== 'denied',
     pickPhotos: () =>
       addPickedFiles(async () =>
-        (await requestPhotoPermission()) ? pickers.pickMedia({ multiple: true }) : [],
+        (await requestPhotoPermission())
+          ? pickers.pickMedia({ multiple: true, includeVideos: true })
+          : [],
       ),
     takePhoto: () => addPickedFiles(pickers.takePhoto),
     pickDocuments: () => addPickedFiles(() => pickers.pickDocuments({ multiple: true })),

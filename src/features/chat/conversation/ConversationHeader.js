@@ -60,6 +60,7 @@ export function ConversationHeader({ conversation, timeLeftMs }) {
   const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const { name, avatarName, contact, client } = useCorrespondent(conversation);
   const phoneText = formatPhone(conversation.waPhone);
+  const detail = [client?.name, phoneText].find((text) => text && text !== name);
   const callContact = () => openUrl(`tel:${conversation.waPhone}`);
 
   async function markUnreadAndLeave() {
@@ -89,10 +90,7 @@ export function ConversationHeader({ conversation, timeLeftMs }) {
         <Text variant="rowTitle" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {name}
         </Text>
-        <Subtitle
-          detail={[client?.name, phoneText].find((text) => text && text !== name)}
-          timeLeftMs={timeLeftMs}
-        />
+        <Subtitle detail={isNarrow && timeLeftMs > 0 ? null : detail} timeLeftMs={timeLeftMs} />
       </View>
       <View className="flex-row">
         {Boolean(phoneText) && !isNarrow && (

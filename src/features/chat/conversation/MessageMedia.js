@@ -49,7 +49,15 @@ export function PhotoContent({ message }) {
       className={`mx-1 mt-1 items-center justify-center gap-2 overflow-hidden rounded-2xl ${inset}`}
       style={size}
     >
-      {uri && <Image source={{ uri }} contentFit={isSticker ? 'contain' : 'cover'} style={size} />}
+      {/* Sign-out cannot erase a copy in the image library's disk cache. */}
+      {uri && (
+        <Image
+          source={{ uri }}
+          cachePolicy="memory"
+          contentFit={isSticker ? 'contain' : 'cover'}
+          style={size}
+        />
+      )}
       {status === 'downloading' && <ActivityIndicator color={colors[muted]} />}
       {(status === 'offline' || status === 'failed') && (
         <>

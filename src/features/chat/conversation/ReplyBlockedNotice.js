@@ -12,7 +12,7 @@ import { useCorrespondent } from '../hooks';
 import { useConnectionProblem } from '../list/ConnectionPrompt';
 import { openTemplates } from '../templates/templateRoutes';
 import { useTemplates } from '../templates/useTemplates';
-import { useOpenWhatsAppApp } from '../useOpenChat';
+import { useWhatsAppAppAction } from '../useOpenChat';
 
 /** The first of `actions`, which are props of Button, is the main one. */
 function NoticeCard({ icon, title, message, actions }) {
@@ -34,16 +34,10 @@ function NoticeCard({ icon, title, message, actions }) {
   );
 }
 
-function useWhatsAppAppAction({ waPhone }) {
-  const { t } = useTranslation();
-  const openWhatsAppApp = useOpenWhatsAppApp();
-  return waPhone && { label: t('chat:openWhatsApp'), onPress: () => openWhatsAppApp(waPhone) };
-}
-
 export function WindowClosedNotice({ conversation }) {
   const { t } = useTranslation();
   const name = getFirstName(useCorrespondent(conversation).name);
-  const appAction = useWhatsAppAppAction(conversation);
+  const appAction = useWhatsAppAppAction(conversation.waPhone);
   const offersApp = useTemplates().data?.length === 0 && Boolean(appAction);
   const wasOpen = Boolean(conversation.lastIncomingAt);
   const reason = t(wasOpen ? 'chat:window.closedMessage' : 'chat:window.unopenedMessage', { name });
@@ -71,7 +65,7 @@ export function NotConnectedNotice({ conversation }) {
       icon={Unplug}
       title={t('chat:window.notConnectedTitle')}
       message={message}
-      actions={[action, useWhatsAppAppAction(conversation)]}
+      actions={[action, useWhatsAppAppAction(conversation.waPhone)]}
     />
   );
 }

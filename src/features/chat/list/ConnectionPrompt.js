@@ -8,12 +8,10 @@ import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
-import { useCurrentMember } from '../../../sync/hooks';
+import { useIsOwner } from '../../team/useIsOwner';
 import { useWhatsAppStatus } from '../hooks';
 
 const openSetup = () => router.push('/team/whatsapp');
-
-const useIsOwner = () => useCurrentMember()?.role === 'owner';
 
 function Explanation({ title, children }) {
   return (

@@ -55,6 +55,31 @@ test('marks a conversation as unread and leaves it', async () => {
   expect(await findRow(/^Marta Gil, 1 unread message/)).toBeVisible();
 });
 
+test('a conversation that is read offline stays read, and reaches the server later', async () => {
+  const { app, conversation } = await renderChat({ path: '/chats' });
+  await waitFor(() => expect(app.runtime.chat.histories.getHistory(conversation.id)).toBeDefined());
+  await app.setOnline(false);
+  await pressButton(/^Marta Gil/);
+  await pressButton('Back');
+  expect(await findRow(/^Marta Gil, Hello/)).toBeVisible();
+
+  await app.setOnline(true);
+
+  await waitFor(async () =>
+    expect(await fetchRecords(app.session, 'conversations')).toMatchObject([{ unread: 0 }]),
+  );
+});
+
+test('a conversation whose messages could not be loaded stays unread', async () => {
+  await renderChat({ path: '/chats', isOnline: false });
+  await pressButton(/^Marta Gil/);
+  await screen.findByRole('button', { name: 'Retry' });
+
+  await pressButton('Back');
+
+  expect(await findRow(/^Marta Gil, 1 unread message/)).toBeVisible();
+});
+
 test('opens an existing conversation with no connection', async () => {
   const { app, conversation } = await renderChat({ path: '/chats', isOnline: false });
 

@@ -13,7 +13,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { useRecord } from '../../../sync/hooks';
-import { useOpenWhatsAppApp } from '../useOpenChat';
+import { useWhatsAppAppAction } from '../useOpenChat';
 import { openTemplateForm } from './templateRoutes';
 import { formatIdentifier, renderTemplate } from './templateText';
 import { useTemplates } from './useTemplates';
@@ -39,12 +39,7 @@ function TemplateCard({ template, onPress }) {
 
 function TemplateList({ conversationId, query: { data: templates, error, refetch } }) {
   const { t } = useTranslation();
-  const openWhatsAppApp = useOpenWhatsAppApp();
-  const phone = useRecord('conversations', conversationId)?.waPhone;
-  const appAction = phone && {
-    label: t('chat:openWhatsApp'),
-    onPress: () => openWhatsAppApp(phone),
-  };
+  const appAction = useWhatsAppAppAction(useRecord('conversations', conversationId)?.waPhone);
 
   if (!templates && !error) return <Skeleton rowCount={3} />;
   if (!templates) {
