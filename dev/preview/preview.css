@@ -41,3 +41,8 @@ body::after {
 textarea {
   field-sizing: content;
 }
+
+/* The browser's Switch ignores `thumbColor` while it is on, and paints the thumb teal. */
+[style*='background-color: rgb(0, 150, 136)'] {
+  background-color: white !important;
+}

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { pickFile } from '../support/userActions';
 
 const CLIENTS_CSV = `Clientes 2027
 
@@ -12,18 +13,15 @@ Lucía;Serrano;;+34 611222333;;Sevilla
 ;;Asociación de Comerciantes del Casco Antiguo de Valladolid;+34 983 000 111;;Valladolid
 `;
 
-async function pickFile(page, label, name, content) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: label }).click();
-  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
-}
-
 test('import', async ({ page, openApp, translate, capture }) => {
   await openApp('/clients/import');
   await expect(page.getByText(translate('imports:start.title'))).toBeVisible();
   await capture('import-start');
 
-  await pickFile(page, translate('imports:start.choose'), 'Clientes 2027.csv', CLIENTS_CSV);
+  await pickFile(page, translate('imports:start.choose'), {
+    name: 'Clientes 2027.csv',
+    content: CLIENTS_CSV,
+  });
   await expect(page.getByTestId('submit')).toBeEnabled();
   await capture('import-preview');
 
@@ -42,7 +40,10 @@ test('import', async ({ page, openApp, translate, capture }) => {
   await expect(page.getByText(translate('imports:summary.seeClients'))).toBeVisible();
   await capture('import-summary');
 
-  await pickFile(page, translate('imports:summary.importAnother'), 'uno.csv', 'name\nEva Sol');
+  await pickFile(page, translate('imports:summary.importAnother'), {
+    name: 'uno.csv',
+    content: 'name\nEva Sol',
+  });
   await page.getByTestId('submit').click();
   await expect(page.getByText(translate('imports:summary.completeTitle'))).toBeVisible();
   await capture('import-summary-complete');
@@ -51,12 +52,15 @@ test('import', async ({ page, openApp, translate, capture }) => {
 test('import failures', async ({ page, phone, openEmptyTeam, translate, capture }) => {
   const chooseAnother = translate('imports:file.chooseAnother');
   await openEmptyTeam('/clients/import');
-  await pickFile(page, translate('imports:start.choose'), 'Clientes.pdf', '%PDF-1.7');
+  await pickFile(page, translate('imports:start.choose'), {
+    name: 'Clientes.pdf',
+    content: '%PDF-1.7',
+  });
   await expect(page.getByText(translate('imports:errors.unsupported'))).toBeVisible();
   await capture('import-refused');
 
   await phone.goOffline();
-  await pickFile(page, chooseAnother, 'Clientes.csv', CLIENTS_CSV);
+  await pickFile(page, chooseAnother, { name: 'Clientes.csv', content: CLIENTS_CSV });
   await expect(page.getByText(translate('common:errors.network'))).toBeVisible();
   await capture('import-offline');
 

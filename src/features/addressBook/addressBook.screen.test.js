@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '../../../dev/testing/renderApp';
 import { fetchRecords } from '../../../dev/testing/testSessions';
+import { pressButton } from '../../../dev/testing/userActions';
 import { PermissionDeniedError } from '../../services/files/PermissionDeniedError';
 
 const CONTACT = {
@@ -11,10 +12,6 @@ const CONTACT = {
   phones: ['600 111 222'],
   emails: ['ines@faro.example'],
 };
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function fillForm(path, pickContact) {
   const app = await renderApp({ path });

@@ -1,4 +1,4 @@
-import { ApiError, NetworkError } from '../../api/errors';
+import { isRequestError } from '../../api/errors';
 import limits from '../../api/limits.json';
 import { getErrorMessageKey } from '../../components/errorMessages';
 
@@ -26,7 +26,7 @@ export const LIMIT_VALUES = {
 
 /** Returns `{ message, canRetry }`. Sending a file that was refused again cannot help. */
 export function describeImportError(error, t) {
-  if (!(error instanceof ApiError || error instanceof NetworkError)) {
+  if (!isRequestError(error)) {
     return { message: t('imports:errors.unopenable'), canRetry: false };
   }
   // A proxy refuses a large body with no code.

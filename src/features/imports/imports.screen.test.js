@@ -1,14 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '../../../dev/testing/renderApp';
 import { fetchRecords } from '../../../dev/testing/testSessions';
+import { pressButton } from '../../../dev/testing/userActions';
 import limits from '../../api/limits.json';
 
 const CSV = 'Nombre;Alias;Móvil\nAna Ruiz;Faro;600111222\n;;600111333\nAna Ruiz;Faro;600111222\n';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 async function pickFile(file, options) {
   const app = await renderApp({ path: '/clients/import', ...options });

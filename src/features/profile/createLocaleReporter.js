@@ -1,4 +1,4 @@
-import { ApiError, NetworkError } from '../../api/errors';
+import { isRequestError } from '../../api/errors';
 import { createSerialExecutor } from '../../sync/createSerialExecutor';
 import { subscribeToSyncEnd } from '../../sync/subscribeToSyncEnd';
 
@@ -32,7 +32,7 @@ export function createLocaleReporter({ api, session, records, sync, locale, serv
       runSerially(() => reportValue(name, value)).catch((error) => {
         // A refused value is not sent again. Any other failed request is, after the next sync.
         if (error.status === 422) reportedValues.set(name, value);
-        if (error instanceof ApiError || error instanceof NetworkError) return;
+        if (isRequestError(error)) return;
         services.crashReports.captureError(error);
       });
     }

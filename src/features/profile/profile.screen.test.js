@@ -8,14 +8,7 @@ import {
   signUpMember,
   signUpOwner,
 } from '../../../dev/testing/testSessions';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function enterText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
+import { enterText, pressButton } from '../../../dev/testing/userActions';
 
 async function expectServerMember({ session }, fields) {
   await waitFor(async () => expect(await fetchRecords(session, 'members')).toMatchObject([fields]));

@@ -1,35 +1,26 @@
-import { createStore } from 'zustand/vanilla';
-
-import { ApiError, NetworkError } from '../../api/errors';
-import { readStoredValue, writeStoredValue } from '../../lib/storedValue';
+import { isRequestError } from '../../api/errors';
+import { createPersistedStore } from '../../sync/createPersistedStore';
 import { createSerialExecutor } from '../../sync/createSerialExecutor';
 import { subscribeToSyncEnd } from '../../sync/subscribeToSyncEnd';
 
-const STORAGE_KEY = 'inviteCode';
 const EMPTY_STATE = { inviteCode: null, revision: null };
 
 /**
  * The owner's requests, and the invite code. Sync never carries the code, so it is stored here
  * with the team's revision, and fetched again when a sync brings another revision.
  */
-export function createTeamManager({ api, session, records, sync, accountStorage, services }) {
-  const store = createStore(() => EMPTY_STATE);
+export function createTeamManager(core) {
+  const { api, session, records, sync, services } = core;
+  const { store, load } = createPersistedStore(core, {
+    name: 'inviteCode',
+    initialState: EMPTY_STATE,
+  });
   const runSerially = createSerialExecutor();
   let unsubscribeFromSync;
 
-  session.addEraseHandler(() => store.setState(EMPTY_STATE));
-
-  function saveState(state) {
-    store.setState(state);
-    // A code that is not stored is fetched again after the next start.
-    return writeStoredValue(accountStorage, STORAGE_KEY, state).catch(
-      services.crashReports.captureError,
-    );
-  }
-
   async function requestTeam(method, path, options) {
     const { inviteCode = null, ...team } = await api.request(method, path, options);
-    await saveState({ inviteCode, revision: team.revision });
+    await store.setState({ inviteCode, revision: team.revision });
     await records.putServerRecord('teams', team);
   }
 
@@ -40,7 +31,7 @@ export function createTeamManager({ api, session, records, sync, accountStorage,
     if (!team) return;
 
     if (team.ownerId !== uid) {
-      if (inviteCode) await saveState(EMPTY_STATE);
+      if (inviteCode) await store.setState(EMPTY_STATE);
     } else if (revision !== team.revision) {
       await requestTeam('GET', '/team');
     }
@@ -49,7 +40,7 @@ export function createTeamManager({ api, session, records, sync, accountStorage,
   /** Never rejects: the next sync repeats a failed request. */
   function refreshInviteCode() {
     return runSerially(updateInviteCode).catch((error) => {
-      if (error instanceof ApiError || error instanceof NetworkError) return;
+      if (isRequestError(error)) return;
       services.crashReports.captureError(error);
     });
   }
@@ -68,9 +59,7 @@ export function createTeamManager({ api, session, records, sync, accountStorage,
     removeMember: (uid) =>
       changeMembers('DELETE', '/team/members/{uid}', { params: { path: { uid } } }),
 
-    async load() {
-      store.setState((await readStoredValue(accountStorage, STORAGE_KEY)) ?? EMPTY_STATE);
-    },
+    load,
 
     start() {
       unsubscribeFromSync ??= subscribeToSyncEnd(sync, refreshInviteCode);

@@ -14,7 +14,6 @@ import { Section } from '../../components/Section';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useGuardedAction } from '../../components/useGuardedAction';
-import { formatPhone } from '../../lib/phone';
 import { useConnectionActions, useConnectionQuery } from './hooks';
 import { openCredentialsForm } from './Preparation';
 import { StatusCard } from './StatusCard';
@@ -45,7 +44,7 @@ function WebhookSection({ connection, error, onRetry }) {
   );
 }
 
-function ManagementSection({ team }) {
+function ManagementSection() {
   const { t } = useTranslation();
   const { confirm } = useDialogs();
   const { disconnect } = useConnectionActions();
@@ -53,7 +52,7 @@ function ManagementSection({ team }) {
 
   async function confirmAndDisconnect() {
     const isConfirmed = await confirm({
-      title: t('whatsapp:disconnect.title', { phone: formatPhone(team.whatsappPhone) }),
+      title: t('whatsapp:disconnect.title'),
       message: t('whatsapp:disconnect.message'),
       confirmLabel: t('whatsapp:disconnect.confirm'),
       isDestructive: true,
@@ -100,7 +99,7 @@ export function ConnectionDetails({ team }) {
           <WebhookSection connection={connection} error={error} onRetry={retry} />
         </>
       )}
-      <ManagementSection team={team} />
+      <ManagementSection />
     </ScrollContent>
   );
 }

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../dev/testing/renderApp';
 import { requestAs, signUpMember, signUpOwner } from '../../../dev/testing/testSessions';
+import { pressButton } from '../../../dev/testing/userActions';
 import {
   connectWhatsApp,
   createWhatsAppNumber,
@@ -11,10 +12,6 @@ import {
 
 const apiUrl = process.env.TEST_API_URL;
 const PATH = '/team/whatsapp';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function submitCredentials(credentials) {
   for (const [name, value] of Object.entries(credentials)) {
