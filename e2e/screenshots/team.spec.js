@@ -56,7 +56,7 @@ test('invitation', async ({ page, apiUrl, openEmptyTeam, capture }) => {
   await capture('team-invite-mail');
 
   await page.getByRole('link').click();
-  await expect(page.getByRole('link')).toHaveAttribute('href', /^cartera:\/\/sign-up/);
+  await expect(page.getByRole('link')).toHaveAttribute('href', /^cartera:\/\/invite/);
   await capture('team-invite-page');
 });
 

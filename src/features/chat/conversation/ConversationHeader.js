@@ -60,7 +60,9 @@ export function ConversationHeader({ conversation, timeLeftMs }) {
   const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const { name, avatarName, contact, client } = useCorrespondent(conversation);
   const phoneText = formatPhone(conversation.waPhone);
-  const detail = [client?.name, phoneText].find((text) => text && text !== name);
+  // Beside the time left, a number never fits, and a client's name only on a wide screen.
+  const details = timeLeftMs > 0 ? [!isNarrow && client?.name] : [client?.name, phoneText];
+  const detail = details.find((text) => text && text !== name);
   const callContact = () => openUrl(`tel:${conversation.waPhone}`);
 
   async function markUnreadAndLeave() {
@@ -90,7 +92,7 @@ export function ConversationHeader({ conversation, timeLeftMs }) {
         <Text variant="rowTitle" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {name}
         </Text>
-        <Subtitle detail={isNarrow && timeLeftMs > 0 ? null : detail} timeLeftMs={timeLeftMs} />
+        <Subtitle detail={detail} timeLeftMs={timeLeftMs} />
       </View>
       <View className="flex-row">
         {Boolean(phoneText) && !isNarrow && (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
 import { useGuardedAction } from '../../../components/useGuardedAction';
+import { formatPhone } from '../../../lib/phone';
 import { openNewRecordForm } from '../../../navigation/navigation';
 import { useRuntime } from '../../../sync/RuntimeContext';
 import { ContactPicker } from '../ContactPicker';
@@ -31,7 +32,11 @@ export function UnknownSenderNotice({ conversation: { id, displayName, waPhone }
       <Notice
         tone="accentSoft"
         icon={UserPlus}
-        message={t('chat:header.unknownSender')}
+        message={
+          waPhone
+            ? t('chat:header.unknownNumber', { phone: formatPhone(waPhone) })
+            : t('chat:header.unknownSender')
+        }
         action={
           waPhone
             ? { label: t('chat:header.saveContact'), onPress: openContactForm }
