@@ -14,7 +14,7 @@ from cartera.sync.updates import serve_updates
 router = APIRouter(tags=["sync"])
 
 MIN_COMPRESSED_BYTES = 1024
-# At its fastest level, zlib takes about as long as the page's SQL. ISA-L takes a fraction of that.
+# With zlib instead of ISA-L, compression would be the API's largest share of a page's time.
 GZIP_LEVEL = 1
 
 
