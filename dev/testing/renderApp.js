@@ -7,6 +7,10 @@ import { createFakeServices } from '../fakes/createFakeServices';
 import { renderRoutes } from './renderRoutes';
 import { putRecords, signUpMember, signUpOwner } from './testSessions';
 
+// With a cold cache, the first mount of a file also transforms every module that loads lazily.
+const FIRST_MOUNT_TIMEOUT_MS = 240_000;
+jest.setTimeout(FIRST_MOUNT_TIMEOUT_MS + 60_000);
+
 const openApps = [];
 
 function throwCrashReports({ crashReports }) {
@@ -50,11 +54,14 @@ function createApp({ services, session, teammate }) {
         path,
         onPathnameChange: (newPathname) => (pathname = newPathname),
       });
-      await waitFor(() => {
-        if (pathname === null && services.crashReports.errors.length === 0) {
-          throw new Error(`The router did not mount at "${path}".`);
-        }
-      });
+      await waitFor(
+        () => {
+          if (pathname === null && services.crashReports.errors.length === 0) {
+            throw new Error(`The router did not mount at "${path}".`);
+          }
+        },
+        { timeout: FIRST_MOUNT_TIMEOUT_MS },
+      );
     },
 
     async close() {

@@ -4,7 +4,7 @@ import { normalizeText } from '../../lib/text';
 
 export const TRANSACTION_TYPES = ['income', 'expense'];
 
-export const ZERO_TOTALS = { income: '0.00', expense: '0.00', balance: '0.00' };
+const ZERO_TOTALS = { income: '0.00', expense: '0.00', balance: '0.00' };
 
 function groupBy(items, getKey) {
   const groups = new Map();

@@ -20,7 +20,7 @@ const OPEN_TASKS_BY_UTC_DUE_DATE = defineGroupIndex({
 });
 
 /** The tasks of an archived project appear only inside it. */
-export function omitArchivedTasks(records, tasks) {
+function omitArchivedTasks(records, tasks) {
   const projects = records.getTable('projects');
   return tasks.filter((task) => projects.get(task.projectId)?.status !== 'archived');
 }

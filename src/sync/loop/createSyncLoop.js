@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { ApiError, NetworkError } from '../../api/errors';
+import { isRequestError, NetworkError } from '../../api/errors';
 import { createEmitter } from '../createEmitter';
 import { pullChanges } from './pullChanges';
 import { pushQueue } from './pushQueue';
@@ -32,7 +32,7 @@ export function createSyncLoop({ api, isSignedIn, reportError }) {
       await step;
       return null;
     } catch (error) {
-      if (!(error instanceof ApiError || error instanceof NetworkError)) reportError(error);
+      if (!isRequestError(error)) reportError(error);
       return error;
     }
   }
