@@ -108,7 +108,6 @@ export function createAttachmentManager(core) {
     fetchFile,
     retainFile,
     shareFile,
-    getLocalUri,
     getPlaybackSource,
     load,
 
