@@ -10,7 +10,7 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from cartera.database import create_database_engine, get_namespace
+from cartera.database import create_database_engine, get_namespace, propagate_disconnects
 from cartera.jobs.queue import JobQueue
 from cartera.settings import Settings
 from cartera.sync.hints import Hint, HintBroker
@@ -48,6 +48,8 @@ class Context:
             isolation_level="AUTOCOMMIT",
             skip_autocommit_rollback=True,
         )
+        propagate_disconnects(source=self.engine, target=self.read_engine)
+        propagate_disconnects(source=self.read_engine, target=self.engine)
         self.hint_broker = HintBroker(settings.redis_url, f"{get_namespace(settings)}:hints")
 
     def connect(self) -> AsyncConnection:

@@ -15,9 +15,11 @@ from sqlalchemy import (
     MetaData,
     Table,
     Uuid,
+    event,
     func,
     make_url,
 )
+from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.schema import SchemaItem
 
@@ -54,6 +56,15 @@ def create_database_engine(
         hide_parameters=True,
         **options,
     )
+
+
+def propagate_disconnects(*, source: AsyncEngine, target: AsyncEngine) -> None:
+    """Replace `target`'s pool when `source` loses a connection, as after a database restart."""
+
+    @event.listens_for(source.sync_engine, "handle_error")
+    def replace_pool(error: ExceptionContext) -> None:
+        if error.is_disconnect:
+            target.sync_engine.dispose()
 
 
 def get_namespace(settings: DatabaseSettings) -> str:
