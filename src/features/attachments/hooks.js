@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -56,6 +56,12 @@ export function useAttachmentFile(id, { enabled = true } = {}) {
   useEffect(() => {
     if (enabled && isKnown) retry();
   }, [enabled, isKnown, retry]);
+
+  // Going offline turns a failure into an interruption, which resumes without the user.
+  const retryIfFailed = useEffectEvent(() => enabled && download?.status === 'failed' && retry());
+  useEffect(() => {
+    if (!isOnline) retryIfFailed();
+  }, [isOnline]);
 
   const isInterrupted = download?.status === 'offline';
   useEffect(() => {

@@ -60,6 +60,21 @@ test('retries a failed download', async () => {
   expect(await screen.findByTestId('document-view')).toBeOnTheScreen();
 });
 
+test('resumes a failed download once a lost connection returns', async () => {
+  let isFailing = true;
+  const { app } = await renderViewer(NOTES, {
+    fetch: buildFetch(() => isFailing && new Response('', { status: 500 })),
+  });
+  await screen.findByText('The download failed');
+  await app.setOnline(false);
+  await screen.findByText(/on this phone yet/);
+
+  isFailing = false;
+  await app.setOnline(true);
+
+  expect(await screen.findByTestId('document-view')).toBeOnTheScreen();
+});
+
 test('hands a file with no preview to another app', async () => {
   const { app } = await renderViewer({ name: 'Plan.dwg', content: new Uint8Array(64).fill(1) });
   expect(screen.getByText('DWG')).toBeOnTheScreen();
