@@ -1,6 +1,6 @@
 import { createAudioPlayer } from 'expo-audio';
 
-import { setAudioMode } from './setAudioMode';
+import { pausePlayer, setAudioMode } from './audioSession';
 
 const UPDATE_INTERVAL_MS = 100;
 
@@ -29,13 +29,13 @@ export async function openPlayer(source, onStatus) {
 
   return {
     play: () => player.play(),
-    pause: () => player.pause(),
+    pause: () => pausePlayer(player),
     // Without tolerances, iOS may seek to any nearby position.
     seekTo: (positionSec) => player.seekTo(positionSec, 0, 0),
     setRate: (rate) => player.setPlaybackRate(rate, 'high'),
     release() {
       subscription.remove();
-      player.pause();
+      pausePlayer(player);
       player.remove();
       player.release();
     },

@@ -8,7 +8,7 @@ import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { getPermissionState } from '../getPermissionState';
-import { setAudioMode } from './setAudioMode';
+import { setAudioMode } from './audioSession';
 
 const SILENCE_DECIBELS = -50;
 

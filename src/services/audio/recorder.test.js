@@ -1,6 +1,7 @@
 import { AudioModule, setAudioModeAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 
+import { pausePlayer } from './audioSession';
 import { recorder } from './recorder';
 
 jest.mock('expo-audio', () => ({
@@ -60,4 +61,17 @@ test('frees the microphone when the recorder cannot be prepared', async () => {
 
   expect(nativeRecorder.release).toHaveBeenCalled();
   expectRecordingModeOff();
+});
+
+test('records only after the session deactivation that follows a pause', async () => {
+  jest.useFakeTimers();
+  pausePlayer({ pause() {} });
+
+  recorder.startRecording();
+  await jest.advanceTimersByTimeAsync(100);
+  expect(nativeRecorder.record).not.toHaveBeenCalled();
+
+  await jest.runAllTimersAsync();
+  expect(nativeRecorder.record).toHaveBeenCalled();
+  jest.useRealTimers();
 });
