@@ -1,4 +1,4 @@
-import Constants from 'expo-constants';
+import { applicationId } from 'expo-application';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -109,7 +109,7 @@ export function createPushService() {
     /** Resolves when the user returns to the app. */
     async openExactAlarmSetting() {
       await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
-        data: `package:${Constants.expoConfig.android.package}`,
+        data: `package:${applicationId}`,
       });
     },
   };

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { createPushService } from './createPushService';
 
-jest.mock('expo-constants', () => ({ expoConfig: { android: { package: 'app.cartera' } } }));
+jest.mock('expo-application', () => ({ applicationId: 'app.cartera' }));
 jest.mock('expo-intent-launcher', () => ({
   ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
   startActivityAsync: jest.fn(),
