@@ -25,9 +25,10 @@ const NARROW_SCREEN_WIDTH = 360;
 function Subtitle({ detail, timeLeftMs }) {
   const { t } = useTranslation();
   const isLastHour = timeLeftMs < HOUR_MS;
-  const timeLeft = isLastHour
-    ? t('chat:header.minutesLeft', { count: Math.ceil(timeLeftMs / MINUTE_MS) })
-    : t('chat:header.hoursLeft', { count: Math.floor(timeLeftMs / HOUR_MS) });
+  const duration = isLastHour
+    ? t('chat:header.minutes', { count: Math.ceil(timeLeftMs / MINUTE_MS) })
+    : t('chat:header.hours', { count: Math.floor(timeLeftMs / HOUR_MS) });
+  const timeToReply = t('chat:header.timeToReply', { duration });
   const textProps = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
 
   return (
@@ -40,11 +41,11 @@ function Subtitle({ detail, timeLeftMs }) {
       {timeLeftMs > 0 && (
         <Text
           {...textProps}
-          aria-label={t('chat:header.timeToReply', { timeLeft })}
+          aria-label={timeToReply}
           color={isLastHour ? 'warning' : 'textMuted'}
-          className="shrink-0"
+          className={detail ? 'shrink-0' : 'shrink'}
         >
-          {detail ? `· ${timeLeft}` : timeLeft}
+          {detail ? `· ${t('chat:header.timeLeft', { duration })}` : timeToReply}
         </Text>
       )}
     </View>
