@@ -31,7 +31,7 @@ export function ViewerHeader({ attachment, onFind }) {
         <Text variant="rowTitle" role="heading" numberOfLines={1} ellipsizeMode="middle">
           {attachment.name}
         </Text>
-        <Text variant="caption" color="textMuted" numberOfLines={1}>
+        <Text variant="caption" color="textMuted" numberOfLines={2}>
           {isLocal ? t('viewer:availableOffline', { size }) : size}
         </Text>
       </View>

@@ -54,36 +54,52 @@ test('opens a PDF that was uploaded with no type, and shares it under its name',
   );
 });
 
-test('jumps to a page, and refuses a number past the last', async () => {
+async function requestPage(text) {
   const { app } = await renderViewer(pdf);
   await postFromPage({ type: 'page', pageNumber: 1, pageCount: 12 }, OPENED);
   await pressButton('Page 1 of 12');
+  await enterText('Number from 1 to 12', text);
+  await pressButton('Go');
+  return app;
+}
 
-  await enterText('Number from 1 to 12', '13');
-  await pressButton('Go');
-  expect(await screen.findByText('Enter a number in that range.')).toBeOnTheScreen();
-  await enterText('Number from 1 to 12', '7');
-  await pressButton('Go');
+test('jumps to a page', async () => {
+  const app = await requestPage('7');
 
   await expectSentMessage(app, { type: 'goToPage', pageNumber: 7 });
 });
 
-test('searches, steps to the next match, and clears the search when closed', async () => {
+test('refuses a page number past the last', async () => {
+  await requestPage('13');
+
+  expect(await screen.findByText('Enter a number in that range.')).toBeOnTheScreen();
+});
+
+async function findFourMatches() {
   const { app } = await renderViewer(pdf);
   await postFromPage(OPENED);
   await pressButton('Find in document');
-
   await enterText('Find in document', 'fee');
   await expectSentMessage(app, { type: 'find', query: 'fee' });
   await postFromPage({ type: 'matches', query: 'fee', matchNumber: 1, matchCount: 4 });
-  expect(screen.getByText('1/4')).toBeOnTheScreen();
+  await screen.findByText('1/4');
+  return app;
+}
+
+test('steps to the next match', async () => {
+  const app = await findFourMatches();
+
   await pressButton('Next match');
+
+  expect(app.services.viewer.sentMessages.at(-1)).toEqual({ type: 'stepMatch', step: 1 });
+});
+
+test('clears the matches when the search closes', async () => {
+  const app = await findFourMatches();
+
   await pressButton('Close search');
 
-  expect(app.services.viewer.sentMessages.slice(-2)).toEqual([
-    { type: 'stepMatch', step: 1 },
-    { type: 'find', query: '' },
-  ]);
+  expect(app.services.viewer.sentMessages.at(-1)).toEqual({ type: 'find', query: '' });
 });
 
 test('opens a link only after a confirmation', async () => {

@@ -14,7 +14,7 @@ import { buildMonthWeeks } from './monthLayout';
 const LANE_HEIGHT = 19;
 const HIDDEN_COUNT_HEIGHT = 15;
 const MIN_WEEK_HEIGHT = 48;
-const BAR_TONES = ['accent', 'inverse', 'success'];
+const BAR_TONES = ['accent', 'inverse'];
 
 const toPercentage = (columnCount) => `${(columnCount / 7) * 100}%`;
 
