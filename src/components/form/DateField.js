@@ -16,9 +16,7 @@ export function ControlRow({ label, error, children }) {
         <Text variant="rowTitle" weight="medium" className="grow py-2">
           {label}
         </Text>
-        <View className="shrink flex-row flex-wrap items-center justify-end gap-x-1.5">
-          {children}
-        </View>
+        <View className="flex-row items-center gap-1.5">{children}</View>
       </View>
       <RowError error={error} />
     </View>
