@@ -1,6 +1,7 @@
 """The engine, and the building blocks that every table shares."""
 
 import hashlib
+import select
 from typing import Any
 
 import orjson
@@ -20,6 +21,7 @@ from sqlalchemy import (
     make_url,
 )
 from sqlalchemy.engine import ExceptionContext
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.schema import SchemaItem
 
@@ -42,10 +44,21 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def reject_closed_connection(connection: Any, *_: object) -> None:
+    """Make the pool replace a connection that PostgreSQL has closed, as in a restart.
+
+    An idle socket is readable only once it is closed. `pool_pre_ping` would cost a round trip.
+    """
+    poller = select.poll()
+    poller.register(connection.driver_connection.fileno(), select.POLLIN)
+    if poller.poll(0):
+        raise DisconnectionError("PostgreSQL closed the pooled connection.")
+
+
 def create_database_engine(
     settings: DatabaseSettings, *, pool_size: int, **options: Any
 ) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         parse_database_url(settings.database_url),
         pool_size=pool_size,
         max_overflow=0,
@@ -56,6 +69,8 @@ def create_database_engine(
         hide_parameters=True,
         **options,
     )
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    return engine
 
 
 def propagate_disconnects(*, source: AsyncEngine, target: AsyncEngine) -> None:

@@ -3,12 +3,8 @@ import pytest
 from tests.faults.load import read_stored_state, run_load
 from tests.faults.probes import drain_hints, open_chat, post_text, wait_for_last_message
 from tests.faults.services import PostgresCluster
-from tests.support.api import create_record
+from tests.support.api import create_record, put_new_record
 from tests.support.servers import receive_hint, subscribe_to_updates, wait_until
-
-
-async def wait_for_health(api_server, api):
-    await wait_until(lambda: api_server.is_healthy(api))
 
 
 @pytest.mark.parametrize("stop_cluster", [PostgresCluster.shut_down, PostgresCluster.crash])
@@ -23,11 +19,19 @@ async def test_acknowledged_writes_survive_a_restart(deployment, owner_api, stop
     assert await read_stored_state(owner_api) == load.get_acknowledged_state()
 
 
+async def test_first_request_after_a_restart_succeeds(deployment, owner_api):
+    await deployment.postgres.crash()
+    await deployment.postgres.start()
+
+    response = await put_new_record(owner_api, "clients")
+
+    assert response.status_code == 200
+
+
 async def test_open_websocket_gets_hints_after_a_restart(deployment, api_server, owner_api):
     async with subscribe_to_updates(api_server.url, owner_api.token) as websocket:
         await deployment.postgres.crash()
         await deployment.postgres.start()
-        await wait_for_health(api_server, owner_api)
         await drain_hints(websocket)
 
         await create_record(owner_api, "clients")
@@ -35,9 +39,7 @@ async def test_open_websocket_gets_hints_after_a_restart(deployment, api_server,
         assert await receive_hint(websocket) == {"type": "sync"}
 
 
-async def test_periodic_job_sends_a_message_whose_job_failed_in_the_outage(
-    deployment, api_server, owner_api
-):
+async def test_periodic_job_sends_a_message_whose_job_failed_in_the_outage(deployment, owner_api):
     team = await open_chat(owner_api)
     await post_text(team, "Before the outage")
     await deployment.postgres.crash()
@@ -45,7 +47,6 @@ async def test_periodic_job_sends_a_message_whose_job_failed_in_the_outage(
     await wait_until(lambda: "chat.send_messages failed, as the database" in worker.read_log())
 
     await deployment.postgres.start()
-    await wait_for_health(api_server, owner_api)
     await wait_for_last_message(team, "status", "sent")
 
     assert team.list_sent_texts() == ["Before the outage"]
