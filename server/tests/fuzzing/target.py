@@ -17,20 +17,20 @@ SINGLE_USE_OPERATIONS = {
 class Target:
     """Sends changed copies of an operation's valid request, as a signed-in member."""
 
-    def __init__(self, app, mailbox, operation, is_edit):
-        self.app, self.mailbox, self.operation, self.is_edit = app, mailbox, operation, is_edit
+    def __init__(self, app, mailbox, operation, variant):
+        self.app, self.mailbox, self.operation, self.variant = app, mailbox, operation, variant
 
     async def replace_team(self):
         self.team = await PreparedTeam.prepare(self.app, self.operation, self.mailbox)
 
     def build_request(self):
-        return build_valid_request(self.operation, self.team, is_edit=self.is_edit)
+        return build_valid_request(self.operation, self.team, self.variant)
 
     def list_locations(self):
         locations = list_locations(self.build_request())
         return [item for item in locations if len(item) > 1 or item == ("body",)]
 
-    async def send(self, changes):
+    async def send(self, changes, *, is_retry=False):
         request, name = self.build_request(), str(self.operation)
         # An outer change replaces an inner one.
         for location, value in sorted(changes, key=lambda change: -len(change[0])):
@@ -41,10 +41,11 @@ class Target:
             **encode_request(self.operation, request, app_secret=app_secret)
         )
 
-        is_limited = response.status_code == 429
+        # A new team resets every rate limit but the one of a changed email.
+        is_limited = response.status_code == 429 and not is_retry
         if is_limited or (response.is_success and name in SINGLE_USE_OPERATIONS):
             await self.replace_team()
-        return await self.send(changes) if is_limited else response
+        return await self.send(changes, is_retry=True) if is_limited else response
 
     async def list_server_errors(self, change_sets):
         """Also run the jobs and read the team back, since a stored value can fail later."""

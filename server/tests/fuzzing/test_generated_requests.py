@@ -9,7 +9,7 @@ from hypothesis import strategies as st
 from hypothesis_jsonschema import from_schema
 
 from tests.fuzzing.target import Target
-from tests.fuzzing.valid_requests import list_schemas
+from tests.fuzzing.valid_requests import list_schemas, list_variants
 from tests.fuzzing.values import ALL_VALUES, QUICK_VALUES
 from tests.support.openapi import OPENAPI, OPERATIONS
 
@@ -17,23 +17,26 @@ SEED = os.environ.get("FAULT_SEED", "cartera")
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", 10))
 BAD_VALUES = ALL_VALUES if "FUZZ_EXAMPLE_COUNT" in os.environ else QUICK_VALUES
 
-VARIANTS = [pytest.param(item, False, id=str(item)) for item in OPERATIONS] + [
-    pytest.param(item, True, id=f"{item} edit")
-    for item in OPERATIONS
-    if item.method == "PUT" and item.path.startswith("/records/")
+VARIANTS = [
+    pytest.param(operation, variant, id=f"{operation} {variant}")
+    for operation in OPERATIONS
+    for variant in list_variants(operation)
 ]
-VARIANTS_WITH_INPUT = [item for item in VARIANTS if any(list_schemas(item.values[0]).values())]
 
 
 @pytest.fixture
-async def target(app, mailbox, operation, is_edit):
-    target = Target(app, mailbox, operation, is_edit)
+async def target(app, mailbox, operation, variant):
+    target = Target(app, mailbox, operation, variant)
     await target.replace_team()
+    response = await target.send([])
+    assert response.is_success, f"The unchanged request must succeed: {response.text}"
     return target
 
 
 def generate_change_sets(target):
     """Combine values that fit the operation's schemas with bad values, up to three at a time."""
+    if not target.list_locations():
+        return []
     fitting_changes = [
         st.tuples(
             st.just((source, name)),
@@ -61,14 +64,7 @@ def generate_change_sets(target):
     return change_sets
 
 
-@pytest.mark.parametrize(("operation", "is_edit"), VARIANTS)
-async def test_unchanged_request_succeeds(target):
-    response = await target.send([])
-
-    assert response.is_success, response.text
-
-
-@pytest.mark.parametrize(("operation", "is_edit"), VARIANTS_WITH_INPUT)
+@pytest.mark.parametrize(("operation", "variant"), VARIANTS)
 async def test_changed_request_never_gets_a_server_error(target):
     single_changes = [[(item, value)] for item in target.list_locations() for value in BAD_VALUES]
 

@@ -6,6 +6,7 @@ from cartera.chat.statuses import format_callback_data
 from dev.whatsapp import webhooks
 from tests.support.api import PASSWORD, generate_email, generate_id
 from tests.support.openapi import build_example, resolve_schema
+from tests.support.whatsapp import CUSTOMER_PHONE
 
 CSV_CONTENT = "name,phone,email\nAna Ruiz,600000001,ana@example.com\n"
 # The valid values that a schema does not imply.
@@ -21,6 +22,16 @@ FIXED_VALUES = {
     "timeZone": "Europe/Madrid",
 }
 LOGIN_PATHS = ("/auth/signin", "/auth/password-reset", "/auth/password-reset/confirm")
+CUSTOMER_MESSAGES = {
+    "text": {"text": "Hello", "name": "Ana", "user_id": "ES.1"},
+    "document": {
+        "text": "Plan",
+        "file": {"name": "a.txt", "mime": "text/plain", "base64": "UGxhbg=="},
+    },
+    "location": {
+        "payload": {"type": "location", "location": {"latitude": 40.4, "longitude": -3.7}}
+    },
+}
 MERGED_FIELDS = {"attachmentIds", "attendeeUids", "excludedDates", "note", "notes"}
 
 
@@ -36,21 +47,34 @@ def list_schemas(operation):
     return schemas
 
 
-def build_webhook(chat, message_id):
-    value = chat.build_message(text="Hello", name="Ana", user_id="ES.1")
-    for fields in (
-        {"text": "Plan", "sample": "pdf"},
-        {"payload": {"type": "location", "location": {"latitude": 40.4, "longitude": -3.7}}},
-    ):
-        value["messages"] += chat.build_message(**fields)["messages"]
-    send = {"id": f"wamid.{generate_id()}", "to": "+34600000101"}
-    send["biz_opaque_callback_data"] = format_callback_data(UUID(message_id), 0)
-    statuses = [webhooks.build_status(send, "failed", 131026)]
-    return {"entry": [webhooks.build_entry(chat.number, **value, statuses=statuses)]}
+def list_variants(operation):
+    """Return the names of the requests that take different paths through `operation`."""
+    if is_record_write(operation):
+        return ["create", "edit"]
+    if str(operation) == "POST /webhooks/whatsapp":
+        return [*CUSTOMER_MESSAGES, "status"]
+    return ["default"]
 
 
-def build_valid_request(operation, team, *, is_edit):
-    """With `is_edit`, the PUT of a record changes an existing one. Otherwise it creates one."""
+def is_record_write(operation):
+    return operation.method == "PUT" and operation.path.startswith("/records/")
+
+
+def build_webhook(team, variant):
+    if variant == "status":
+        callback_data = format_callback_data(UUID(team.values["messageId"]), 0)
+        send = {
+            "id": generate_id(),
+            "to": CUSTOMER_PHONE,
+            "biz_opaque_callback_data": callback_data,
+        }
+        value = {"statuses": [webhooks.build_status(send, "failed", 131026)]}
+    else:
+        value = team.chat.build_message(**CUSTOMER_MESSAGES[variant])
+    return {"entry": [webhooks.build_entry(team.chat.number, **value)]}
+
+
+def build_valid_request(operation, team, variant):
     values = FIXED_VALUES | team.values | {"id": generate_id(), "Idempotency-Key": generate_id()}
     values["email"] = (
         team.api.member["email"] if operation.path in LOGIN_PATHS else generate_email()
@@ -67,14 +91,13 @@ def build_valid_request(operation, team, *, is_edit):
         }
         for source, schemas in list_schemas(operation).items()
     }
-    is_record_write = operation.method == "PUT" and operation.path.startswith("/records/")
-    if "id" in request["path"] and (is_edit or not is_record_write):
+    if "id" in request["path"] and variant != "create":
         request["path"]["id"] = team.record_ids[operation.path.partition("/{id}")[0].split("/")[-1]]
-    if is_record_write:
+    if is_record_write(operation):
         body = request["body"]
         del body["baseValues"]
-        if is_edit:
+        if variant == "edit":
             body["baseValues"] = {name: body[name] for name in body if name in MERGED_FIELDS}
     if str(operation) == "POST /webhooks/whatsapp":
-        request["body"] = build_webhook(team.chat, team.values["messageId"])
+        request["body"] = build_webhook(team, variant)
     return request
