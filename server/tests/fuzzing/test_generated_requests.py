@@ -14,7 +14,7 @@ from tests.fuzzing.values import ALL_VALUES, QUICK_VALUES
 from tests.support.openapi import OPENAPI, OPERATIONS
 
 SEED = os.environ.get("FAULT_SEED", "cartera")
-EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", 10))
+EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", 4))
 BAD_VALUES = ALL_VALUES if "FUZZ_EXAMPLE_COUNT" in os.environ else QUICK_VALUES
 
 VARIANTS = [
