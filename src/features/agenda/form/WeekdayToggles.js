@@ -8,7 +8,7 @@ import { listWeekdays } from '../eventFormatters';
 import { sortWeekdays } from '../schedules';
 import { useHasRoomForWeek } from '../useHasRoomForWeek';
 
-const ONE_ROW = { target: 'flex-1', shape: 'aspect-square max-w-11', nameStyle: 'narrow' };
+const ONE_ROW = { target: 'flex-1', shape: 'aspect-square max-h-11 max-w-11', nameStyle: 'narrow' };
 const TWO_ROWS = { target: 'w-1/4', shape: 'min-h-9', nameStyle: 'short' };
 
 export function WeekdayToggles({ weekdays, onChange }) {
