@@ -11,15 +11,14 @@ function getScannedRanks(searchIndex, word) {
   return searchIndex.lastScan.ranks.slice();
 }
 
-function applyOtherWords(searchIndex, ranks, words) {
+/** Ranks `word` in the entries that still match, and drops those that lack it. */
+function applyWord(searchIndex, ranks, word) {
   const { entries } = searchIndex;
-  const rankers = words.map((word) => createEntryRanker(searchIndex, word));
+  const rankEntry = createEntryRanker(searchIndex, word);
   for (let index = 0, count = entries.length; index < count; index += 1) {
-    let total = ranks[index];
-    if (total === NO_MATCH) continue;
-    for (let cursor = 0; cursor < rankers.length && total < NO_MATCH; cursor += 1) {
-      total += rankers[cursor](entries[index]);
-    }
+    const rank = ranks[index];
+    if (rank === NO_MATCH) continue;
+    const total = rank + rankEntry(entries[index]);
     ranks[index] = total < NO_MATCH ? total : NO_MATCH;
   }
 }
@@ -52,7 +51,7 @@ function fillBuckets({ entries }, ranks, phrase) {
 export function findMatches(searchIndex, { phrase, words, phoneDigits }) {
   const [longestWord, ...otherWords] = words;
   const ranks = getScannedRanks(searchIndex, longestWord);
-  if (otherWords.length > 0) applyOtherWords(searchIndex, ranks, otherWords);
+  for (const word of otherWords) applyWord(searchIndex, ranks, word);
   if (phoneDigits) applyPhoneMatches(searchIndex, ranks, phoneDigits);
 
   const buckets = fillBuckets(searchIndex, ranks, phrase).filter(Boolean);
