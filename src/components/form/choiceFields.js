@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { ChipOptions } from '../Chip';
 import { useDialogs } from '../DialogProvider';
-import { SwitchRow } from '../SwitchRow';
 import { ValueRow } from '../ValueRow';
 import { FieldError, RowError } from './FieldError';
 import { FieldLabel } from './FieldLabel';
@@ -46,10 +45,4 @@ export function SelectField({ name, label, options }) {
       <RowError error={fieldState.error} />
     </View>
   );
-}
-
-/** A row of a RowGroup with a switch. */
-export function SwitchField({ name, ...props }) {
-  const { field } = useController({ name });
-  return <SwitchRow value={field.value} onChange={field.onChange} {...props} />;
 }

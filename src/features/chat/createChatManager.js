@@ -1,3 +1,4 @@
+import { subscribeToMerges } from './conversationMerges';
 import { createDrafts } from './createDrafts';
 import { createHistories } from './createHistories';
 import { createOutbox } from './createOutbox';
@@ -15,6 +16,12 @@ export function createChatManager(core) {
   const outbox = createOutbox(core, { histories, getIsConnected: () => isConnected });
   const drafts = createDrafts(core);
   const readState = createReadState(core);
+
+  // Not tied to `start`, because a background sync can bring the merge.
+  subscribeToMerges(records, (deletedId, keptId) => {
+    outbox.moveItems(deletedId, keptId);
+    drafts.moveDraft(deletedId, keptId);
+  });
 
   /** Returns the conversation that the user is looking at, or null. */
   const getOpenConversationId = () => (isAppActive ? shownConversationId : null);

@@ -10,5 +10,12 @@ export function createDrafts(core) {
     store.setState(drafts, true);
   }
 
-  return { store, load, setDraft };
+  function moveDraft(fromId, conversationId) {
+    const { [fromId]: movedText, [conversationId]: text } = store.getState();
+    if (!movedText) return;
+    setDraft(conversationId, text ? `${text}\n${movedText}` : movedText);
+    setDraft(fromId, '');
+  }
+
+  return { store, load, setDraft, moveDraft };
 }

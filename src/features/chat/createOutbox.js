@@ -113,7 +113,13 @@ export function createOutbox(core, { histories, getIsConnected }) {
     }
   }
 
+  function moveItems(fromId, conversationId) {
+    updateItems((items) =>
+      items.map((item) => (item.conversationId === fromId ? { ...item, conversationId } : item)),
+    );
+  }
+
   session.addUnsentCounter(() => store.getState().items.length);
 
-  return { store, load, send, retry, discard, removeAccepted };
+  return { store, load, send, retry, discard, removeAccepted, moveItems };
 }
