@@ -81,7 +81,7 @@ test('rejected edit', async ({ page, phone, apiUrl, demoTeam, openApp, translate
   });
   await phone.goOnline();
 
-  await page.getByRole('button', { name: translate('sync:notice.review') }).click();
+  await page.getByRole('button', { name: translate('sync:notice.review'), exact: true }).click();
   await expect(page.getByText(translate('sync:reasons.deleted'))).toBeVisible();
   await capture('sync-rejected');
 
