@@ -34,7 +34,9 @@ export function RecordFormRoute({ type, form: Form }) {
       if (correction) await mutations.discard(mutationId);
       return newId;
     }
-    if (correction) await mutations.correct(mutationId, fields);
+    // The change may have been sent while its form was open.
+    const isStillQueued = correction && mutations.getDraft(mutationId);
+    if (isStillQueued) await mutations.correct(mutationId, fields);
     else await mutations.updateRecord(type, id, fields, record);
     return id;
   }

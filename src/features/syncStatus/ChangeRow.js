@@ -9,7 +9,7 @@ import { useGuardedAction } from '../../components/useGuardedAction';
 import { openRecordForm } from '../../navigation/navigation';
 import { useFormatters, useLocaleSettings } from '../../settings/hooks';
 import { useRuntime } from '../../sync/RuntimeContext';
-import { describeChangedFields, getReasonKey } from './describeChange';
+import { describeChangedFields, getReasonKey, isRejectedAsDeleted } from './describeChange';
 
 function ChangedFields({ item }) {
   const { t } = useTranslation();
@@ -57,7 +57,7 @@ function ChangeActions({ item }) {
           onPress={() => openRecordForm(item.type, item.recordId, { mutationId: item.id })}
         />
       )}
-      {isRejected && (
+      {isRejected && !isRejectedAsDeleted(item) && (
         <Button
           isSmall
           tone="neutral"

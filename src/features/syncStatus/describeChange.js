@@ -36,11 +36,16 @@ export function describeChangedFields({ fields }, context) {
     .map(({ name, text }) => ({ label: context.t(`sync:fields.${name}`), text }));
 }
 
+/** Sending the same change again cannot succeed once its record or parent is deleted. */
+export function isRejectedAsDeleted({ error }) {
+  return error?.status === 404 || error?.status === 410;
+}
+
 /** Returns the translation key that says why a change has not been saved on the server. */
 export function getReasonKey({ state, action, error, attemptCount }) {
   if (state === 'waiting') return 'sync:reasons.waiting';
   if (state === 'pending') return attemptCount > 0 && error ? 'sync:reasons.retrying' : null;
   if (error.status === 403) return 'sync:reasons.forbidden';
-  if (error.status !== 404 && error.status !== 410) return 'sync:reasons.invalid';
+  if (!isRejectedAsDeleted({ error })) return 'sync:reasons.invalid';
   return action === 'create' ? 'sync:reasons.parentDeleted' : 'sync:reasons.deleted';
 }

@@ -48,6 +48,21 @@ test('sends a rejected change once it is corrected', async () => {
   ]);
 });
 
+test('keeps an edit of a waiting change that is sent while its form is open', async () => {
+  const app = await renderApp({ path: '/sync', isOnline: false });
+  await act(() => app.runtime.mutations.createRecord('clients', { name: 'Lumen' }));
+  await pressButton('Edit');
+  await enterText('Name', 'Lumen SA');
+  await app.setOnline(true);
+  await app.sync();
+
+  await pressButton('Save client');
+
+  await screen.findByText('Everything is saved');
+  await app.sync();
+  expect(await fetchRecords(app.session, 'clients')).toMatchObject([{ name: 'Lumen SA' }]);
+});
+
 test('discards a rejected change after confirmation', async () => {
   await renderRejectedCreate();
 
