@@ -67,3 +67,9 @@ export async function putRecords(session, recordsByType) {
 export async function fetchRecords(session, type) {
   return (await requestAs(session, 'GET', '/sync')).records[type] ?? [];
 }
+
+/** Syncs an app from `renderApp`, then resolves to the server's records of one type. */
+export async function fetchSyncedRecords(app, type) {
+  await app.sync();
+  return fetchRecords(app.session, type);
+}

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { goBack } from '../navigation/navigation';
+import { sizes } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 const LONG_TITLE_LENGTH = 16;
-const NARROW_SCREEN_WIDTH = 360;
 
 export function BackButton() {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function BackButton() {
 export function ScreenHeader({ eyebrow, title, hasBackButton = false, children }) {
   const { width } = useWindowDimensions();
   const isCompact =
-    title?.length > LONG_TITLE_LENGTH || (hasBackButton && width < NARROW_SCREEN_WIDTH);
+    title?.length > LONG_TITLE_LENGTH || (hasBackButton && width < sizes.narrowScreen);
 
   return (
     <View className="min-h-[70px] flex-row items-center gap-2 px-4 pb-3 pt-2">

@@ -1,8 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
+import { MINUTE_MS } from '../lib/dates';
 import { toLocalDate } from '../lib/timeZones';
-
-const MINUTE_MS = 60_000;
 
 /** Publishes `now` (epoch milliseconds) and `today` at the start of every minute. */
 export function createClock({ getTimeZone }) {

@@ -68,7 +68,7 @@ const fontFamilies = {
   bold: 'Manrope_700Bold',
 };
 
-const sizes = { pageMargin: 16, icon: 20, tabBar: 64, addButton: 56 };
+const sizes = { pageMargin: 16, icon: 20, tabBar: 64, addButton: 56, narrowScreen: 360 };
 
 const shadows = { floating: '0 8px 24px rgba(12, 22, 17, 0.16)' };
 

@@ -6,6 +6,7 @@ import { getRecordLabel } from '../../sync/queue/mutationFields';
 import { Notice } from '../Notice';
 import { useDeleteRecord } from '../useDeleteRecord';
 import { FormScreen } from './FormScreen';
+import { markRefusedFields } from './markRefusedFields';
 
 /**
  * The FormScreen of a record. `editor` comes from RecordFormRoute. With `deleteLabel`, the form of
@@ -20,9 +21,7 @@ export function RecordFormScreen({ editor, form, deleteLabel, children, ...props
   const canDelete = deleteLabel && record && !correction && !isDeletedElsewhere;
 
   useEffect(() => {
-    for (const name of Object.keys(correction?.error?.fields ?? {})) {
-      if (name in form.getValues()) form.setError(name, { message: 'common:errors.invalid' });
-    }
+    markRefusedFields(form, correction?.error);
   }, [correction, form]);
 
   async function handleDelete() {

@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { getErrorMessageKey } from '../errorMessages';
 import { usePendingAction } from '../usePendingAction';
+import { markRefusedFields } from './markRefusedFields';
 
 /**
  * Validates `form` and awaits `onSubmit(values)`. If that throws, the form keeps its values and
@@ -19,9 +20,7 @@ export function useFormSubmit({ form, onSubmit, apiErrors = {} }) {
       return;
     }
     setErrorKey(message);
-    for (const name of Object.keys(error.fields ?? {})) {
-      if (name in form.getValues()) form.setError(name, { message: 'common:errors.invalid' });
-    }
+    markRefusedFields(form, error);
   }
 
   async function submitValues(values) {

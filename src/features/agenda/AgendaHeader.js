@@ -12,8 +12,7 @@ import { MonthPickerSheet } from '../../components/MonthPickerSheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../settings/hooks';
-
-const NARROW_SCREEN_WIDTH = 360;
+import { sizes } from '../../theme/tokens';
 
 /** A ScreenHeader whose title is a button that jumps to any month. */
 export function AgendaHeader({ month, isList, onSelectMonth, onToday, onToggleView }) {
@@ -39,7 +38,7 @@ export function AgendaHeader({ month, isList, onSelectMonth, onToday, onToggleVi
         </Text>
         <View className="flex-row items-center gap-1">
           <Text
-            variant={width / fontScale < NARROW_SCREEN_WIDTH ? 'heading' : 'title'}
+            variant={width / fontScale < sizes.narrowScreen ? 'heading' : 'title'}
             numberOfLines={1}
             className="shrink"
           >

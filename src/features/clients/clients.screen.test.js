@@ -4,6 +4,7 @@ import { buildClient, buildContact, buildProject } from '../../../dev/testing/bu
 import { renderApp } from '../../../dev/testing/renderApp';
 import {
   fetchRecords,
+  fetchSyncedRecords,
   putRecords,
   requestAs,
   signUpOwner,
@@ -26,11 +27,6 @@ async function addClient(name, phone = '') {
   await enterText('Phone', phone);
   await pressButton('Save client');
   await screen.findByRole('button', { name: 'Add a contact' });
-}
-
-async function fetchSyncedRecords(app, type) {
-  await app.sync();
-  return fetchRecords(app.session, type);
 }
 
 test("acceptance check 2: another team's client is not in the list", async () => {

@@ -1,11 +1,9 @@
 import { cacheByRecord } from '../../lib/cacheByRecord';
 import { normalizeText, splitQuery } from '../../lib/text';
 import { defineGroupIndex, defineSortedIndex } from '../../sync/indexes';
+import { NO_DUE_DATE } from './taskRules';
 
 export const PROJECT_STATUSES = ['active', 'done', 'archived'];
-
-// Sorts after every date.
-const NO_DUE_DATE = '~';
 
 const getNormalizedName = cacheByRecord((project) => normalizeText(project.name));
 

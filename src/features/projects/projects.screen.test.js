@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildClient, buildProject, buildTask } from '../../../dev/testing/buildRecords';
 import { pickDate } from '../../../dev/testing/pickDate';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { fetchRecords, putRecords } from '../../../dev/testing/testSessions';
+import { fetchRecords, fetchSyncedRecords, putRecords } from '../../../dev/testing/testSessions';
 import { enterText, pressButton } from '../../../dev/testing/userActions';
 
 async function renderProject(taskFields = [], options = {}) {
@@ -17,11 +17,6 @@ async function renderProject(taskFields = [], options = {}) {
 async function swipeTask(task, direction) {
   const row = await screen.findByTestId(`swipe-${task.id}`);
   await act(async () => fireEvent(row, 'swipeableWillOpen', direction));
-}
-
-async function fetchSyncedRecords(app, type) {
-  await app.sync();
-  return fetchRecords(app.session, type);
 }
 
 test('acceptance check 3: a project with 1 of 4 tasks done reads 25%', async () => {

@@ -5,7 +5,7 @@ export const TASK_STATUSES = ['todo', 'doing', 'done'];
 export const PRIORITIES = ['low', 'medium', 'high'];
 
 // Sorts after every date.
-const NO_DUE_DATE = '~';
+export const NO_DUE_DATE = '~';
 
 /** Returns the date on which a task is due in `timeZone`, or null. */
 export function getTaskDueDate({ dueDate, dueAllDay }, timeZone) {

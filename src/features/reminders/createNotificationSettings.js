@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { ApiError, NetworkError } from '../../api/errors';
+import { isRequestError } from '../../api/errors';
 import { readStoredValue, writeStoredValue } from '../../lib/storedValue';
 import { createSerialExecutor } from '../../sync/createSerialExecutor';
 
@@ -35,7 +35,7 @@ export function createNotificationSettings({ api, session, records, accountStora
   /** Never rejects: a change that is not sent stays for the next call. */
   function sendChanges() {
     return runSerially(patchAccount).catch((error) => {
-      if (error instanceof ApiError || error instanceof NetworkError) return;
+      if (isRequestError(error)) return;
       services.crashReports.captureError(error);
     });
   }

@@ -17,10 +17,9 @@ import { MINUTE_MS } from '../../../lib/dates';
 import { formatPhone } from '../../../lib/phone';
 import { goBack, openRecord } from '../../../navigation/navigation';
 import { useRuntime } from '../../../sync/RuntimeContext';
+import { sizes } from '../../../theme/tokens';
 import { useCorrespondent } from '../hooks';
 import { HOUR_MS } from '../replyWindow';
-
-const NARROW_SCREEN_WIDTH = 360;
 
 function Subtitle({ detail, timeLeftMs }) {
   const { t } = useTranslation();
@@ -58,7 +57,7 @@ export function ConversationHeader({ conversation, timeLeftMs }) {
   const { showMenu } = useDialogs();
   const runGuarded = useGuardedAction();
   const openUrl = useOpenUrl();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useWindowDimensions().width < sizes.narrowScreen;
   const { name, avatarName, contact, client } = useCorrespondent(conversation);
   const phoneText = formatPhone(conversation.waPhone);
   // Beside the time left, a number never fits, and a client's name only on a wide screen.
